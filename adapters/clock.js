@@ -1,0 +1,5 @@
+// The wall clock.
+
+export default function createClockAdapter() {
+  return { getCurrentTime: () => new Date() };
+}

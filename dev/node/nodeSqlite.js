@@ -1,0 +1,40 @@
+// SQLite for Node, on node-sqlite3-wasm.
+import fs from 'node:fs';
+import { pathToFileURL } from 'node:url';
+import nodeSqlite from 'node-sqlite3-wasm';
+
+/** The library survives a killed process only in WAL mode, which needs exclusive locking and no stale lock. */
+function openDatabase(databasePath) {
+  fs.rmSync(`${databasePath}.lock`, { recursive: true, force: true });
+  const database = new nodeSqlite.Database(databasePath);
+  try {
+    database.exec('PRAGMA locking_mode = EXCLUSIVE');
+    const { journal_mode: journalMode } = database.get('PRAGMA journal_mode = WAL');
+    if (journalMode !== 'wal') throw new Error(`journal_mode must be wal, received ${journalMode}`);
+    database.exec('PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000');
+    return database;
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+}
+
+export default function createNodeSqlite(databasePath) {
+  return {
+    async openConnection() {
+      const database = openDatabase(databasePath);
+      return {
+        executeScript: async (script) => database.exec(script),
+        run: async (source, parameters) => ({ changes: database.run(source, parameters).changes }),
+        getAll: async (source, parameters) => database.all(source, parameters),
+        isInTransaction: async () => database.inTransaction,
+        close: async () => {
+          if (database.isOpen) database.close();
+        },
+      };
+    },
+
+    listDatabaseFiles: async () =>
+      [databasePath, `${databasePath}-wal`].filter(fs.existsSync).map((filePath) => pathToFileURL(filePath).href),
+  };
+}

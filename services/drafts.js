@@ -1,0 +1,109 @@
+// Unfinished forms. A draft is identified by its route, `{ name, params }`, whose params name the house and record.
+import sql from 'sql-template-tag';
+import { ATTACHMENT_COLUMNS } from './attachments/attachments';
+import { findRecord, insertRecord } from './database/records';
+import { readSnapshot, runDeviceTransaction, runTransaction } from './database/transactions';
+import { getDeviceState, setDeviceState } from './settings';
+
+const PENDING_CAPTURE_KEY = 'pendingCapture';
+
+export function getDraftId({ name, params = {} }) {
+  const sortedEntries = Object.entries(params)
+    .filter(([, value]) => value !== undefined)
+    .sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1));
+  return JSON.stringify([name, ...sortedEntries]);
+}
+
+function insertDraft(deps, route, formValues, conflictAction) {
+  return deps.database.run(sql`
+    INSERT INTO drafts (id, houseId, routeName, routeParams, formValues)
+    VALUES (${getDraftId(route)}, ${route.params?.houseId}, ${route.name}, ${JSON.stringify(route.params ?? {})},
+      ${JSON.stringify(formValues)})
+    ON CONFLICT (id) DO ${conflictAction}`);
+}
+
+export async function saveDraft(deps, route, formValues) {
+  await runDeviceTransaction(deps, (deps) =>
+    insertDraft(deps, route, formValues, sql`UPDATE SET formValues = excluded.formValues`),
+  );
+}
+
+/**
+ * Resolves to the form values of the draft, or null if there is no draft.
+ * An attachment that was stored after the last saveDraft is appended to its field.
+ */
+export function getDraftValues(deps, route) {
+  return readSnapshot(deps, async (deps) => {
+    const draft = await findRecord(deps, 'drafts', getDraftId(route));
+    if (!draft) return null;
+    const formValues = JSON.parse(draft.formValues);
+    const unlistedAttachments = await deps.database.getAll(sql`
+      SELECT role, ${ATTACHMENT_COLUMNS} FROM attachments
+      WHERE draftId = ${draft.id} AND instr(${draft.formValues}, id) = 0 ORDER BY id`);
+    for (const { role: fieldName, ...attachment } of unlistedAttachments) {
+      formValues[fieldName] = [...(formValues[fieldName] ?? []), attachment];
+    }
+    return formValues;
+  });
+}
+
+/** Resolves to the routes of all drafts, oldest first. */
+export async function listDraftRoutes(deps) {
+  const drafts = await deps.database.getAll(sql`SELECT routeName, routeParams FROM drafts ORDER BY rowid`);
+  return drafts.map((draft) => ({ name: draft.routeName, params: JSON.parse(draft.routeParams) }));
+}
+
+/** Deletes the draft with its attachments. */
+export async function deleteDraft(deps, route) {
+  await runDeviceTransaction(deps, (deps) =>
+    deps.database.run(sql`DELETE FROM drafts WHERE id = ${getDraftId(route)}`),
+  );
+}
+
+/** Runs write(deps) and deletes the draft in one transaction. Resolves to the result of write. */
+export function commitDraft(deps, route, write) {
+  return runTransaction(deps, async (deps) => {
+    const result = await write(deps);
+    await deleteDraft(deps, route);
+    return result;
+  });
+}
+
+/** Commits an imported file as an attachment of the draft's field fieldName, and resolves to the attachment. */
+export function addDraftAttachment(deps, route, fieldName, attachment) {
+  return runDeviceTransaction(deps, async (deps) => {
+    await insertDraft(deps, route, {}, sql`NOTHING`);
+    await insertRecord(deps, 'attachments', { ...attachment, draftId: getDraftId(route), role: fieldName });
+    return attachment;
+  });
+}
+
+/** Deletes the attachment if a draft owns it. One that a record owns stays until that record is saved without it. */
+export async function removeDraftAttachment(deps, attachmentId) {
+  await runDeviceTransaction(deps, (deps) =>
+    deps.database.run(sql`DELETE FROM attachments WHERE id = ${attachmentId} AND draftId IS NOT NULL`),
+  );
+}
+
+/**
+ * Opens the camera or gallery for the draft's field fieldName. Android can kill the app meanwhile, so the launch is
+ * recorded for recoverDraftImages.
+ * @param source `camera` or `gallery`.
+ */
+export async function pickDraftImages(deps, route, fieldName, source) {
+  const launchTimeMs = deps.clock.getCurrentTime().getTime();
+  await setDeviceState(deps, PENDING_CAPTURE_KEY, { draftId: getDraftId(route), fieldName, launchTimeMs });
+  try {
+    return await deps.imagePicker.pickImages(source);
+  } finally {
+    await setDeviceState(deps, PENDING_CAPTURE_KEY, null);
+  }
+}
+
+/** Resolves, once, to the images of a pickDraftImages call for this field that the end of the process interrupted. */
+export async function recoverDraftImages(deps, route, fieldName) {
+  const capture = await getDeviceState(deps, PENDING_CAPTURE_KEY);
+  if (capture?.draftId !== getDraftId(route) || capture.fieldName !== fieldName) return [];
+  await setDeviceState(deps, PENDING_CAPTURE_KEY, null);
+  return deps.imagePicker.recoverImages(capture.launchTimeMs);
+}

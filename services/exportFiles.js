@@ -1,0 +1,27 @@
+// Temporary files for the share sheet. The receiving app may read one later, so they are deleted on the next launch.
+import { AppError } from '../utils/errors';
+import { buildFileName, joinUri } from '../utils/paths';
+import { getMediaUri } from './attachments/mediaFiles';
+import { createId } from './database/records';
+
+const EXPORT_DIRECTORY = 'exports';
+
+/** Returns an unused URI whose last segment is fileName. */
+export function createExportUri(deps, fileName) {
+  return joinUri(deps.files.cacheDirectoryUri, `${EXPORT_DIRECTORY}/${createId()}/${fileName}`);
+}
+
+/** Opens the share sheet with a copy of the attachment's file, named after title. */
+export async function shareAttachment(deps, { path, mimeType }, title) {
+  const sourceUri = getMediaUri(deps, path);
+  if ((await deps.files.getSize(sourceUri)) === null) {
+    throw new AppError(`${sourceUri} does not exist`, { userMessage: 'This file is no longer on the phone.' });
+  }
+  const exportUri = createExportUri(deps, buildFileName(title, path.split('.').at(-1)));
+  await deps.files.copy(sourceUri, exportUri);
+  await deps.sharing.shareFile(exportUri, { mimeType });
+}
+
+export function deleteExportFiles(deps) {
+  return deps.files.remove(joinUri(deps.files.cacheDirectoryUri, EXPORT_DIRECTORY));
+}

@@ -1,0 +1,32 @@
+// Labelled figures side by side. They wrap when the amounts are too wide for one line.
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import AppText from './AppText';
+import Legend from './Legend';
+
+/** @param props.stats A list of `{ label, value, tone, swatchColor }`; falsy entries are skipped. */
+export default function StatRow({ stats, isOnNavy }) {
+  return (
+    <View style={styles.row}>
+      {stats.filter(Boolean).map(({ label, value, tone, swatchColor }, index, visibleStats) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={index > 0 && index === visibleStats.length - 1 && styles.lastStat}
+        >
+          <Legend label={label} color={swatchColor} isOnNavy={isOnNavy} />
+          <AppText variant="heading" tone={tone ?? (isOnNavy ? 'onNavy' : 'default')} isNumeric>
+            {value}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
+  lastStat: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,56 @@
+// The root component: providers, database start-up and the navigator.
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from './components/common/ErrorBoundary';
+import OverlayHost from './components/overlays/OverlayHost';
+import { FONTS } from './constants/theme';
+import { DepsContext } from './contexts/DepsContext';
+import { closeOverlays } from './contexts/overlays';
+import useStartup from './hooks/useStartup';
+import RootNavigator from './navigation/RootNavigator';
+import DatabaseErrorScreen from './screens/DatabaseErrorScreen';
+
+const FONT_SOURCES = { [FONTS.regular]: Inter_400Regular, [FONTS.medium]: Inter_500Medium, ...Ionicons.font };
+
+export default function App({ adapters }) {
+  const { deps, draftRoutes, error, retry } = useStartup(adapters);
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  // Drafts are not reopened after a render error, because one of them may have caused it.
+  const [hasRenderFailed, setHasRenderFailed] = useState(false);
+  const isReady = Boolean((deps || error) && (areFontsLoaded || fontError));
+
+  useEffect(() => {
+    if (isReady) adapters.splashScreen.hide();
+  }, [adapters, isReady]);
+
+  function resetAfterRenderError() {
+    closeOverlays();
+    setHasRenderFailed(true);
+  }
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <DepsContext value={deps ?? adapters}>
+          <StatusBar style="dark" />
+          <ErrorBoundary onReset={resetAfterRenderError}>
+            <OverlayHost>
+              {deps ? (
+                <RootNavigator draftRoutes={hasRenderFailed ? [] : draftRoutes} />
+              ) : (
+                <DatabaseErrorScreen error={error} onRetry={retry} />
+              )}
+            </OverlayHost>
+          </ErrorBoundary>
+        </DepsContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

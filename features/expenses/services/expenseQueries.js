@@ -1,0 +1,108 @@
+// Lists and totals of expenses. A filter is `{ houseId, category, startDate, endDate, contactId, query }`.
+import sql, { join } from 'sql-template-tag';
+import { PAGE_SIZE } from '../../../constants/limits';
+import { buildPage, buildValueList, joinConditions } from '../../../services/database/queries';
+import { readSnapshot } from '../../../services/database/transactions';
+import { groupBy, sumBy } from '../../../utils/collections';
+import { parseRupeesToPaise } from '../../../utils/money';
+import { filterOptions, splitSearchWords } from '../../../utils/text';
+import { EXPENSE_CATEGORIES } from '../constants';
+
+/** A word matches the note, the vendor's name, the category, or the amount of a part or of the whole bill. */
+async function buildWordCondition(deps, houseId, word) {
+  const categoryKeys = filterOptions(EXPENSE_CATEGORIES, word).map((category) => category.key);
+  const contactIds = await deps.database.getJson(sql`
+    SELECT json_group_array(id) FROM contacts WHERE instr(searchText, ${word})`);
+  const amountPaise = Math.abs(parseRupeesToPaise(word));
+  const conditions = [
+    sql`instr(searchText, ${word})`,
+    categoryKeys.length > 0 && sql`category IN ${buildValueList(categoryKeys)}`,
+    contactIds.length > 0 && sql`contactId IN ${buildValueList(contactIds)}`,
+    amountPaise > 0 &&
+      sql`abs(amountPaise) = ${amountPaise} OR groupId IN (
+        SELECT groupId FROM expenses WHERE houseId = ${houseId}
+        GROUP BY date, groupId HAVING abs(sum(amountPaise)) = ${amountPaise})`,
+  ];
+  return join(conditions.filter(Boolean), ' OR ');
+}
+
+/** Returns the FROM and WHERE clauses for filter. A text search scans the table, which is faster than the index. */
+async function buildSource(deps, { houseId, category, startDate, endDate, contactId, query = '' }) {
+  const wordConditions = [];
+  for (const word of splitSearchWords(query)) wordConditions.push(await buildWordCondition(deps, houseId, word));
+
+  let indexClause = sql`INDEXED BY expenses_date`;
+  if (contactId) indexClause = sql`INDEXED BY expenses_contactId`;
+  else if (wordConditions.length > 0) indexClause = sql`NOT INDEXED`;
+
+  return sql`FROM expenses ${indexClause} WHERE ${joinConditions([
+    ...wordConditions,
+    sql`houseId = ${houseId}`,
+    category && sql`category = ${category}`,
+    startDate && sql`date >= ${startDate}`,
+    endDate && sql`date <= ${endDate}`,
+    contactId && sql`contactId = ${contactId}`,
+  ])}`;
+}
+
+/** Resolves to a page of bills, newest first. A split bill is one row, with the sum of its parts that match. */
+export function listExpenses(deps, { cursor, limit = PAGE_SIZE, ...filter }) {
+  return readSnapshot(deps, async (deps) => {
+    const bills = await deps.database.getJson(sql`
+      SELECT json_group_array(json_object(
+        'id', bills.id, 'date', bills.date, 'amountPaise', bills.amountPaise, 'categories', json(bills.categories),
+        'mode', expenses.mode, 'note', expenses.note,
+        'vendorName', (SELECT name FROM contacts WHERE id = expenses.contactId),
+        'attachmentCount', (SELECT count(*) FROM attachments WHERE expenseId = bills.id),
+        'partCount', (
+          SELECT count(*) FROM expenses AS parts
+          WHERE parts.houseId = expenses.houseId AND parts.date = bills.date AND parts.groupId = bills.id)))
+      FROM (
+        SELECT groupId AS id, rowid AS partRowid, date, sum(amountPaise) AS amountPaise,
+          json_group_array(category) AS categories
+        ${await buildSource(deps, filter)}
+          AND ${joinConditions([cursor && sql`(date, groupId) < (${cursor.date}, ${cursor.id})`])}
+        GROUP BY date, groupId ORDER BY date DESC, groupId DESC LIMIT ${limit}
+      ) AS bills
+      CROSS JOIN expenses ON expenses.rowid = bills.partRowid`);
+    return buildPage(bills, limit, ({ date, id }) => ({ date, id }));
+  });
+}
+
+/** Resolves to `{ totalPaise, billCount, paiseByDate, paiseByMonth }` of the expenses that match filter. */
+export function getExpenseTotals(deps, filter) {
+  return readSnapshot(deps, async (deps) => {
+    const days = await deps.database.getJson(sql`
+      SELECT json_group_array(json_object('date', date, 'totalPaise', totalPaise, 'billCount', billCount)) FROM (
+        SELECT date, sum(amountPaise) AS totalPaise, count(DISTINCT groupId) AS billCount
+        ${await buildSource(deps, filter)} GROUP BY date)`);
+    const daysByMonth = [...groupBy(days, (day) => day.date.slice(0, 7))];
+    return {
+      totalPaise: sumBy(days, 'totalPaise'),
+      billCount: sumBy(days, 'billCount'),
+      paiseByDate: Object.fromEntries(days.map((day) => [day.date, day.totalPaise])),
+      paiseByMonth: Object.fromEntries(
+        daysByMonth.map(([month, monthDays]) => [month, sumBy(monthDays, 'totalPaise')]),
+      ),
+    };
+  });
+}
+
+/** Lists `{ category, spentPaise }` of each category that has expenses, largest first. */
+export function listCategoryTotals(deps, houseId) {
+  return deps.database.getAll(sql`
+    SELECT category, sum(amountPaise) AS spentPaise FROM expenses WHERE houseId = ${houseId}
+    GROUP BY category ORDER BY spentPaise DESC`);
+}
+
+export function getSpentPaise(deps, houseId) {
+  return deps.database.getValue(sql`SELECT coalesce(sum(amountPaise), 0) FROM expenses WHERE houseId = ${houseId}`);
+}
+
+/** Lists the contacts, archived or not, that the house has an expense for. */
+export function listExpenseVendors(deps, houseId) {
+  return deps.database.getAll(sql`
+    SELECT id, name, kind FROM contacts
+    WHERE EXISTS (SELECT 1 FROM expenses WHERE contactId = contacts.id AND houseId = ${houseId})
+    ORDER BY name COLLATE NOCASE`);
+}

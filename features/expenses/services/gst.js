@@ -1,0 +1,26 @@
+// GST arithmetic.
+import { scalePaise } from '../../../utils/money';
+
+/**
+ * Returns `{ totalPaise, gstPaise, preTaxPaise }`, each with the sign of amountPaise.
+ * @param bill.amountPaise The total, or the price before tax if isGstExtra.
+ * @param bill.gstRate A percentage with at most two decimals.
+ * @param bill.gstPaise The GST amount that the owner edited, or null to compute it from gstRate.
+ */
+export function calculateGst({ amountPaise, gstRate, gstPaise = null, isGstExtra = false }) {
+  const basisPoints = Math.round(gstRate * 100);
+  const taxPaise =
+    gstPaise === null
+      ? scalePaise(amountPaise, basisPoints, isGstExtra ? 10_000 : 10_000 + basisPoints)
+      : Math.sign(amountPaise) * Math.abs(gstPaise) || 0;
+  const totalPaise = isGstExtra ? amountPaise + taxPaise : amountPaise;
+  return { totalPaise, gstPaise: taxPaise, preTaxPaise: totalPaise - taxPaise };
+}
+
+/** The inverse of calculateGst: returns the unsigned `{ amountPaise, gstRate, gstPaise }` that a form shows for row. */
+export function toGstFormValues(row) {
+  const gstPaise = Math.abs(row.gstPaise);
+  const amountPaise = Math.abs(row.amountPaise) - (row.isGstExtra ? gstPaise : 0);
+  const isEdited = calculateGst({ ...row, amountPaise, gstPaise: null }).gstPaise !== gstPaise;
+  return { amountPaise, gstRate: row.gstRate, gstPaise: isEdited ? gstPaise : null };
+}

@@ -1,0 +1,34 @@
+// Validation of a house.
+import { z } from 'zod';
+import { MAX_AREA_SQFT } from '../../../constants/limits';
+import { formatDate } from '../../../utils/dates';
+import {
+  buildMoneySchema,
+  buildNameSchema,
+  buildNumberSchema,
+  buildOptionSchema,
+  dateSchema,
+  shortTextSchema,
+} from '../../../utils/validation';
+import { HOUSE_STATUSES, PLOT_AREA_UNITS } from '../constants';
+
+const areaSchema = buildNumberSchema({ max: MAX_AREA_SQFT, isZeroAllowed: true }).nullable();
+
+export const houseSchema = z
+  .object({
+    name: buildNameSchema('Give the house a name'),
+    city: shortTextSchema,
+    plotAreaSqft: areaSchema,
+    plotAreaUnit: buildOptionSchema(PLOT_AREA_UNITS, 'Choose a unit'),
+    builtUpSqft: areaSchema,
+    budgetPaise: buildMoneySchema({ isZeroAllowed: true }).nullable(),
+    startDate: dateSchema.nullable(),
+    status: buildOptionSchema(HOUSE_STATUSES, 'Choose a status'),
+    handoverDate: dateSchema.nullable(),
+  })
+  .superRefine(({ status, startDate, handoverDate }, context) => {
+    if (status === 'Completed' && startDate && handoverDate && handoverDate < startDate) {
+      const message = `Handover cannot be before the start date, ${formatDate(startDate)}`;
+      context.addIssue({ code: 'custom', path: ['handoverDate'], message });
+    }
+  });

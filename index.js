@@ -1,0 +1,38 @@
+// Entry point of the phone app: creates the device adapters and registers the root component.
+// uuid needs crypto.getRandomValues, so this polyfill is the first import.
+import 'react-native-get-random-values';
+import { registerRootComponent } from 'expo';
+import createAppStateAdapter from './adapters/appState';
+import createBackButtonAdapter from './adapters/backButton';
+import createClockAdapter from './adapters/clock';
+import createDocumentPickerAdapter from './adapters/documentPicker';
+import createFilesAdapter from './adapters/files';
+import createHapticsAdapter from './adapters/haptics';
+import createImagePickerAdapter from './adapters/imagePicker';
+import createImageProcessorAdapter from './adapters/imageProcessor';
+import createLinksAdapter from './adapters/links';
+import createPreferencesAdapter from './adapters/preferences';
+import createSharingAdapter from './adapters/sharing';
+import createSplashScreenAdapter from './adapters/splashScreen';
+import createSqliteAdapter from './adapters/sqlite';
+import App from './App';
+
+const files = createFilesAdapter();
+
+const adapters = {
+  appState: createAppStateAdapter(),
+  backButton: createBackButtonAdapter(),
+  clock: createClockAdapter(),
+  documentPicker: createDocumentPickerAdapter(files),
+  files,
+  haptics: createHapticsAdapter(),
+  imagePicker: createImagePickerAdapter(),
+  imageProcessor: createImageProcessorAdapter(),
+  links: createLinksAdapter(),
+  preferences: createPreferencesAdapter(),
+  sharing: createSharingAdapter(),
+  splashScreen: createSplashScreenAdapter(),
+  sqlite: createSqliteAdapter(),
+};
+
+registerRootComponent(() => <App adapters={adapters} />);

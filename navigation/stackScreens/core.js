@@ -1,0 +1,6 @@
+import { ROUTES } from '../../constants/routes';
+
+export const CORE_SCREENS = {
+  [ROUTES.houseForm]: () => require('../../features/houses/screens/HouseFormScreen').default,
+  [ROUTES.about]: () => require('../../screens/settings/AboutScreen').default,
+};

@@ -1,0 +1,53 @@
+// A house on the Building tab, with its spending against its budget.
+import AppText from '../../components/common/AppText';
+import Column from '../../components/common/Column';
+import Footnote from '../../components/common/Footnote';
+import ProgressBar from '../../components/common/ProgressBar';
+import Row from '../../components/common/Row';
+import { BUDGET_LEVEL_STYLES } from '../../features/budget/constants';
+import { describeBudgetLevel, describeRemainder, getBudgetLevel } from '../../features/budget/services/budgetUsage';
+import HouseCard from '../../features/houses/components/HouseCard';
+import { useSummaryFormatter } from '../../hooks/usePreferences';
+
+export default function BuildingCard({ house, budget, onPress }) {
+  const formatSummary = useSummaryFormatter();
+  const { spentPaise, percentUsed } = budget;
+  const { color, tone } = BUDGET_LEVEL_STYLES[getBudgetLevel(spentPaise, house.budgetPaise)];
+  const warning = describeBudgetLevel(spentPaise, house.budgetPaise);
+
+  return (
+    <HouseCard
+      house={house}
+      onPress={onPress}
+      footer={warning && <Footnote icon="warning-outline" tone={tone} text={warning} />}
+    >
+      <Row isSpread isWrapping>
+        <Column>
+          <AppText variant="caption" tone="muted">
+            Spent
+          </AppText>
+          <AppText variant="title">{formatSummary(spentPaise)}</AppText>
+        </Column>
+        <Column gap="xs">
+          <AppText variant="caption" tone="muted" align="right">
+            Budget
+          </AppText>
+          <AppText tone="secondary">{percentUsed === null ? 'Not set' : formatSummary(house.budgetPaise)}</AppText>
+        </Column>
+      </Row>
+      {percentUsed !== null && (
+        <>
+          <ProgressBar segments={[{ value: spentPaise, color }]} total={house.budgetPaise} />
+          <Row isSpread isWrapping>
+            <AppText variant="label" tone={warning ? tone : 'default'}>
+              {percentUsed}% used
+            </AppText>
+            <AppText variant="small" tone="muted">
+              {describeRemainder(house.budgetPaise - spentPaise, formatSummary)}
+            </AppText>
+          </Row>
+        </>
+      )}
+    </HouseCard>
+  );
+}

@@ -1,0 +1,42 @@
+// The Building tab: houses that are planned or under construction.
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import Logo from '../../components/common/Logo';
+import PrivacyFootnote from '../../components/common/PrivacyFootnote';
+import QueryStatus from '../../components/common/QueryStatus';
+import Screen from '../../components/common/Screen';
+import { ROUTES } from '../../constants/routes';
+import useLiveQuery from '../../hooks/useLiveQuery';
+import BuildingCard from './BuildingCard';
+import { listBuildingSummaries } from './buildingQueries';
+
+export default function BuildingListScreen({ navigation }) {
+  const query = useLiveQuery(listBuildingSummaries);
+  const addHouse = () => navigation.navigate(ROUTES.houseForm);
+
+  return (
+    <Screen kind="root" title="Building">
+      <QueryStatus query={query} />
+      {query.data?.length === 0 && (
+        <>
+          <EmptyState
+            illustration={<Logo />}
+            title="Plinthbook"
+            message="Every rupee, bill and photo of your house, from first estimate to later upkeep."
+          >
+            <Button icon="add" label="Add your first house" onPress={addHouse} />
+          </EmptyState>
+          <PrivacyFootnote />
+        </>
+      )}
+      {query.data?.map((summary) => (
+        <BuildingCard
+          key={summary.house.id}
+          {...summary}
+          onPress={() => navigation.navigate(ROUTES.houseDashboard, { houseId: summary.house.id })}
+        />
+      ))}
+      {query.data?.length > 0 && <Button variant="secondary" icon="add" label="Add a house" onPress={addHouse} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+// The data of the Building tab.
+import { getBudgetSummary } from '../../features/budget/services/budgetService';
+import { listHouses } from '../../features/houses/services/houseService';
+import { readSnapshot } from '../../services/database/transactions';
+
+export function listBuildingSummaries(deps) {
+  return readSnapshot(deps, async (deps) => {
+    const summaries = [];
+    for (const house of await listHouses(deps, { isCompleted: false })) {
+      summaries.push({ house, budget: await getBudgetSummary(deps, house.id) });
+    }
+    return summaries;
+  });
+}

@@ -1,0 +1,42 @@
+// State of the simulated phone. The dev panel and the browser tests change it; the stand-ins obey it.
+import { create } from 'zustand';
+import { PermissionDeniedError } from '../../utils/errors';
+
+const STORAGE_KEY = 'simulatedDevice';
+const MAX_EVENT_COUNT = 50;
+
+export const useDeviceStore = create(() => ({
+  clockOffsetMs: 0,
+  deniedPermissions: [],
+  isDiskFull: false,
+  isWhatsAppMissing: false,
+  events: [],
+  ...JSON.parse(localStorage.getItem(STORAGE_KEY)),
+  appState: 'active',
+}));
+
+useDeviceStore.subscribe((state) => localStorage.setItem(STORAGE_KEY, JSON.stringify(state)));
+
+/** Records something that left the app, such as an opened link or a shared file. */
+export function logDeviceEvent(type, detail) {
+  useDeviceStore.setState(({ events }) => ({ events: [...events, { type, detail }].slice(-MAX_EVENT_COUNT) }));
+}
+
+export function advanceClock(durationMs) {
+  useDeviceStore.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + durationMs }));
+}
+
+/** Sends the app to the background, advances the clock by durationMs and brings the app back. */
+export function backgroundApp(durationMs) {
+  useDeviceStore.setState({ appState: 'background' });
+  advanceClock(durationMs);
+  useDeviceStore.setState({ appState: 'active' });
+}
+
+export function assertPermissionGranted(permission) {
+  if (useDeviceStore.getState().deniedPermissions.includes(permission)) throw new PermissionDeniedError(permission);
+}
+
+export function assertDiskNotFull() {
+  if (useDeviceStore.getState().isDiskFull) throw new Error('database or disk is full');
+}

@@ -1,0 +1,12 @@
+// Stand-in for the share sheet: the file is downloaded.
+import { getFileName } from '../../utils/paths';
+import { logDeviceEvent } from './deviceStore';
+import { readBlob } from './files';
+
+export const sharing = {
+  async shareFile(uri, { mimeType }) {
+    const href = URL.createObjectURL(new Blob([await readBlob(uri)], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: getFileName(uri) }).click();
+    logDeviceEvent('share', getFileName(uri));
+  },
+};

@@ -12,6 +12,8 @@ import OverlayHost from './components/overlays/OverlayHost';
 import { FONTS } from './constants/theme';
 import { DepsContext } from './contexts/DepsContext';
 import { closeOverlays } from './contexts/overlays';
+import TextExtractionRunner from './features/documents/components/TextExtractionRunner';
+import LockGate from './features/lock/components/LockGate';
 import useStartup from './hooks/useStartup';
 import RootNavigator from './navigation/RootNavigator';
 import DatabaseErrorScreen from './screens/DatabaseErrorScreen';
@@ -40,15 +42,18 @@ export default function App({ adapters }) {
       <SafeAreaProvider>
         <DepsContext value={deps ?? adapters}>
           <StatusBar style="dark" />
-          <ErrorBoundary onReset={resetAfterRenderError}>
-            <OverlayHost>
-              {deps ? (
-                <RootNavigator draftRoutes={hasRenderFailed ? [] : draftRoutes} />
-              ) : (
-                <DatabaseErrorScreen error={error} onRetry={retry} />
-              )}
-            </OverlayHost>
-          </ErrorBoundary>
+          <LockGate>
+            <ErrorBoundary onReset={resetAfterRenderError}>
+              <OverlayHost>
+                {deps ? (
+                  <RootNavigator draftRoutes={hasRenderFailed ? [] : draftRoutes} />
+                ) : (
+                  <DatabaseErrorScreen error={error} onRetry={retry} />
+                )}
+                {deps && <TextExtractionRunner />}
+              </OverlayHost>
+            </ErrorBoundary>
+          </LockGate>
         </DepsContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

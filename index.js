@@ -4,14 +4,20 @@ import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
 import createAppStateAdapter from './adapters/appState';
 import createBackButtonAdapter from './adapters/backButton';
+import createBiometricsAdapter from './adapters/biometrics';
 import createClockAdapter from './adapters/clock';
+import createDirectoryPickerAdapter from './adapters/directoryPicker';
 import createDocumentPickerAdapter from './adapters/documentPicker';
 import createFilesAdapter from './adapters/files';
 import createHapticsAdapter from './adapters/haptics';
 import createImagePickerAdapter from './adapters/imagePicker';
 import createImageProcessorAdapter from './adapters/imageProcessor';
 import createLinksAdapter from './adapters/links';
+import createPdfViewAdapter from './adapters/pdfView';
 import createPreferencesAdapter from './adapters/preferences';
+import createPrinterAdapter from './adapters/printer';
+import createScreenPrivacyAdapter from './adapters/screenPrivacy';
+import createSecureStoreAdapter from './adapters/secureStore';
 import createSharingAdapter from './adapters/sharing';
 import createSplashScreenAdapter from './adapters/splashScreen';
 import createSqliteAdapter from './adapters/sqlite';
@@ -33,6 +39,12 @@ const adapters = {
   sharing: createSharingAdapter(),
   splashScreen: createSplashScreenAdapter(),
   sqlite: createSqliteAdapter(),
+  printer: createPrinterAdapter(),
+  pdfView: createPdfViewAdapter(),
+  secureStore: createSecureStoreAdapter(),
+  biometrics: createBiometricsAdapter(),
+  screenPrivacy: createScreenPrivacyAdapter(),
+  directoryPicker: createDirectoryPickerAdapter(),
 };
 
 registerRootComponent(() => <App adapters={adapters} />);

@@ -1,31 +1,37 @@
-// Two projects: `logic` runs services and pure functions under Node; `adapters` runs under the Expo preset.
+// `logic` runs services and pure functions under Node, `adapters` runs under the Expo preset, and `shared` reads the
+// public fixtures outside the repository.
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ES_MODULE_PACKAGES = 'uuid|@noble|@zip.js|sql-template-tag';
-const sharedConfig = {
+
+const baseConfig = {
   resolver: '<rootDir>/tests/support/resolver.js',
   modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dist/', '<rootDir>/dev/dist/'],
+};
+
+const nodeConfig = {
+  ...baseConfig,
+  testEnvironment: '<rootDir>/tests/support/nodeEnvironment.js',
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`],
 };
 
 module.exports = {
   testTimeout: 120000,
   projects: [
     {
-      ...sharedConfig,
+      ...nodeConfig,
       displayName: 'logic',
-      testEnvironment: '<rootDir>/tests/support/nodeEnvironment.js',
       testMatch: ['<rootDir>/**/*.test.js'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/adapters/'],
-      transform: {
-        '\\.js$': [
-          'babel-jest',
-          { presets: ['expo/internal/babel-preset'], caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },
-        ],
-      },
-      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/adapters/', '<rootDir>/tests/shared/'],
     },
     {
-      ...sharedConfig,
+      ...baseConfig,
       displayName: 'adapters',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/adapters/**/*.test.js'],
@@ -33,5 +39,6 @@ module.exports = {
         pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
       ),
     },
+    { ...nodeConfig, displayName: 'shared', testMatch: ['<rootDir>/tests/shared/*.test.js'] },
   ],
 };

@@ -13,7 +13,7 @@ const BUILDING_SCREENS = {
 
 const HOME_SCREENS = {
   [ROUTES.homeList]: () => require('../screens/home/HomeListScreen').default,
-  [ROUTES.homeDashboard]: () => require('../screens/houseDashboard/HouseDashboardScreen').default,
+  [ROUTES.homeDashboard]: () => require('../screens/home/HomeDashboardScreen').default,
 };
 
 function BuildingStack() {
@@ -33,6 +33,11 @@ export default function TabNavigator() {
         options={{ title: 'Building', icon: 'hammer-outline' }}
       />
       <Tab.Screen name={ROUTES.homeTab} component={HomeStack} options={{ title: 'Home', icon: 'home-outline' }} />
+      <Tab.Screen
+        name={ROUTES.calculatorsTab}
+        getComponent={() => require('../features/calculators/screens/CalculatorListScreen').default}
+        options={{ title: 'Calculators', icon: 'calculator-outline' }}
+      />
       <Tab.Screen
         name={ROUTES.settings}
         getComponent={() => require('../screens/settings/SettingsScreen').default}

@@ -1,5 +1,24 @@
 // Route names, one file per area. Screens open each other by these names, with no import.
+import { BACKUP_ROUTES } from './backup';
+import { CALCULATOR_ROUTES } from './calculators';
 import { CORE_ROUTES } from './core';
+import { DOCUMENT_ROUTES } from './documents';
+import { EXPENSE_IMPORT_ROUTES } from './expenseImport';
 import { EXPENSE_ROUTES } from './expenses';
+import { HOME_ROUTES } from './home';
+import { LOCK_ROUTES } from './lock';
+import { PAYMENT_ROUTES } from './payments';
+import { PHOTO_ROUTES } from './photos';
 
-export const ROUTES = { ...CORE_ROUTES, ...EXPENSE_ROUTES };
+export const ROUTES = {
+  ...CORE_ROUTES,
+  ...EXPENSE_ROUTES,
+  ...PAYMENT_ROUTES,
+  ...CALCULATOR_ROUTES,
+  ...DOCUMENT_ROUTES,
+  ...PHOTO_ROUTES,
+  ...HOME_ROUTES,
+  ...EXPENSE_IMPORT_ROUTES,
+  ...BACKUP_ROUTES,
+  ...LOCK_ROUTES,
+};

@@ -2,7 +2,12 @@
 import { completeHouse, createHouse } from '../../features/houses/services/houseService';
 import { runTransaction } from '../../services/database/transactions';
 import { addCalendarDays, getToday } from '../../utils/dates';
+import { generateDocuments } from './documents';
+import { generateEstimates } from './estimates';
 import { generateExpenses } from './expenses';
+import { generateHomeRecords } from './home';
+import { generatePayments } from './payments';
+import { generatePhotos } from './photos';
 import { createRandom } from './random';
 import { generateVendors } from './vendors';
 
@@ -19,7 +24,13 @@ const USUAL_BUDGET_PAISE = 420_000_000;
 const COMPLETED_DAYS_AGO = 1030;
 
 // Each generator takes deps and the site of one house under construction, and runs after those before it.
-const CONSTRUCTION_GENERATORS = [generateExpenses];
+const CONSTRUCTION_GENERATORS = [
+  generateExpenses,
+  generatePayments,
+  generatePhotos,
+  generateDocuments,
+  generateEstimates,
+];
 
 /** Resolves to a site: `{ house, vendors, dates, scale, random, today, hasMedia }`. dates lists the build's days. */
 async function generateSite(deps, context, houseFields, endDate) {
@@ -48,6 +59,7 @@ export function generateDemoData(deps, { size = 'small', seed = 1, hasMedia = tr
     const handoverDate = addCalendarDays(today, -COMPLETED_DAYS_AGO);
     const homeSite = await generateSite(deps, { ...context, ...SIZES.small }, COMPLETED_HOUSE, handoverDate);
     const home = await completeHouse(deps, { houseId: homeSite.house.id, handoverDate });
+    await generateHomeRecords(deps, { ...homeSite, house: home, scale: context.scale });
     return { houseId: site.house.id, homeId: home.id };
   });
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { openDeps } from '../../services/deps';
 import createNodeFiles from './nodeFiles';
 import createNodeImageProcessor from './nodeImageProcessor';
+import createNodeSecureStore from './nodeSecureStore';
 import createNodeSqlite from './nodeSqlite';
 
 export function createNodeAdapters({ dataDirectory, getCurrentTime = () => new Date() }) {
@@ -14,6 +15,7 @@ export function createNodeAdapters({ dataDirectory, getCurrentTime = () => new D
     clock,
     files,
     imageProcessor: createNodeImageProcessor(files),
+    secureStore: createNodeSecureStore(),
     sqlite: createNodeSqlite(path.join(dataDirectory, 'plinthbook.db')),
   };
 }

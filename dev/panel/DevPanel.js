@@ -5,12 +5,14 @@ import ClockSection from './ClockSection';
 import DemoDataSection from './DemoDataSection';
 import EventSection from './EventSection';
 import FailureSection from './FailureSection';
+import LockSection from './LockSection';
 
 export default function DevPanel() {
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content} role="complementary" aria-label="Dev panel">
       <DemoDataSection />
       <ClockSection />
+      <LockSection />
       <FailureSection />
       <EventSection />
     </ScrollView>

@@ -1,8 +1,14 @@
 // The adapters of the browser preview.
 import createPreferencesAdapter from '../../adapters/preferences';
+import { biometrics } from './biometrics';
+import { directoryPicker } from './directoryPicker';
 import { files } from './files';
 import { imageProcessor } from './imageProcessor';
+import { pdfView } from './pdfView';
 import { documentPicker, imagePicker } from './pickers';
+import { printer } from './printer';
+import { screenPrivacy } from './screenPrivacy';
+import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { sqlite } from './sqlite';
 import { appState, backButton, clock, haptics, links, splashScreen } from './system';
@@ -21,4 +27,10 @@ export const adapters = {
   sharing,
   splashScreen,
   sqlite,
+  printer,
+  pdfView,
+  secureStore,
+  biometrics,
+  screenPrivacy,
+  directoryPicker,
 };

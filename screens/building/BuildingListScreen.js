@@ -6,6 +6,7 @@ import PrivacyFootnote from '../../components/common/PrivacyFootnote';
 import QueryStatus from '../../components/common/QueryStatus';
 import Screen from '../../components/common/Screen';
 import { ROUTES } from '../../constants/routes';
+import BackupPrompt from '../../features/backup/components/BackupPrompt';
 import useLiveQuery from '../../hooks/useLiveQuery';
 import BuildingCard from './BuildingCard';
 import { listBuildingSummaries } from './buildingQueries';
@@ -16,6 +17,7 @@ export default function BuildingListScreen({ navigation }) {
 
   return (
     <Screen kind="root" title="Building">
+      <BackupPrompt />
       <QueryStatus query={query} />
       {query.data?.length === 0 && (
         <>
@@ -25,6 +27,11 @@ export default function BuildingListScreen({ navigation }) {
             message="Every rupee, bill and photo of your house, from first estimate to later upkeep."
           >
             <Button icon="add" label="Add your first house" onPress={addHouse} />
+            <Button
+              variant="link"
+              label="Restore from a backup"
+              onPress={() => navigation.navigate(ROUTES.backupImport)}
+            />
           </EmptyState>
           <PrivacyFootnote />
         </>

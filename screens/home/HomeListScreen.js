@@ -4,6 +4,7 @@ import EmptyState from '../../components/common/EmptyState';
 import QueryStatus from '../../components/common/QueryStatus';
 import Screen from '../../components/common/Screen';
 import { ROUTES } from '../../constants/routes';
+import BackupPrompt from '../../features/backup/components/BackupPrompt';
 import HouseCard from '../../features/houses/components/HouseCard';
 import { listHouses } from '../../features/houses/services/houseService';
 import useLiveQuery from '../../hooks/useLiveQuery';
@@ -14,6 +15,7 @@ export default function HomeListScreen({ navigation }) {
 
   return (
     <Screen kind="root" title="Home">
+      <BackupPrompt />
       <QueryStatus query={query} />
       {query.data?.length === 0 && (
         <EmptyState

@@ -1,5 +1,7 @@
 // The construction dashboard of route.params.houseId. For a completed house it is the read-only construction record.
+import Card from '../../components/common/Card';
 import Column from '../../components/common/Column';
+import ListRow from '../../components/common/ListRow';
 import Notice from '../../components/common/Notice';
 import QueryStatus from '../../components/common/QueryStatus';
 import Screen from '../../components/common/Screen';
@@ -45,6 +47,14 @@ export default function HouseDashboardScreen({ navigation, route }) {
       <TileGrid tiles={SECTION_TILES.map(toTile)} />
       <CategorySpending categoryTotals={categoryTotals} onOpenBudget={() => openRoute(ROUTES.categoryBudgets)} />
       <FundSummaryCard funds={funds} onPress={() => openRoute(ROUTES.fundReceiptList)} />
+      <Card isList>
+        <ListRow
+          icon="calculator-outline"
+          title="Saved estimates"
+          hasChevron
+          onPress={() => openRoute(ROUTES.estimateList)}
+        />
+      </Card>
     </Screen>
   );
 }

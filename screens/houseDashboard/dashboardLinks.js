@@ -3,6 +3,13 @@ import { ROUTES } from '../../constants/routes';
 
 export const QUICK_ACTIONS = [
   { label: 'Expense', accessibleName: 'Add expense', icon: 'add-circle-outline', routeName: ROUTES.expenseForm },
+  { label: 'Photo', accessibleName: 'Add photo', icon: 'camera-outline', routeName: ROUTES.photoCapture },
 ];
 
-export const SECTION_TILES = [{ label: 'Expenses', icon: 'receipt-outline', routeName: ROUTES.expenseList }];
+export const SECTION_TILES = [
+  { label: 'Expenses', icon: 'receipt-outline', routeName: ROUTES.expenseList },
+  { label: 'Payments', icon: 'wallet-outline', routeName: ROUTES.scheduleList },
+  { label: 'Contacts', icon: 'people-outline', routeName: ROUTES.contactList },
+  { label: 'Documents', icon: 'document-text-outline', routeName: ROUTES.documentList },
+  { label: 'Photos', icon: 'images-outline', routeName: ROUTES.photoTimeline },
+];

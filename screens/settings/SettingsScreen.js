@@ -7,6 +7,8 @@ import Section from '../../components/common/Section';
 import SegmentedControl from '../../components/common/SegmentedControl';
 import { ROUTES } from '../../constants/routes';
 import { useDeps } from '../../contexts/DepsContext';
+import BackupSettings from '../../features/backup/components/BackupSettings';
+import LockSettings from '../../features/lock/components/LockSettings';
 import { updatePreferences, usePreferences } from '../../hooks/usePreferences';
 
 const CURRENCY_DISPLAYS = [
@@ -20,6 +22,8 @@ export default function SettingsScreen({ navigation }) {
 
   return (
     <Screen kind="root" title="Settings">
+      <BackupSettings />
+      <LockSettings />
       <Section title="Display">
         <Card isList>
           <ListRow

@@ -57,6 +57,11 @@ export default function ExpenseListScreen({ navigation, route }) {
           label: 'Search expenses',
           onPress: () => updateFilter({ query: filter.query === null ? '' : null }),
         },
+        !isCompleted && {
+          icon: 'download-outline',
+          label: 'Import a sheet',
+          onPress: () => openRoute(ROUTES.expenseImport),
+        },
       ]}
       query={expenseQuery}
       toolbar={<ExpenseFilters houseId={houseId} filter={filter} onChange={updateFilter} />}

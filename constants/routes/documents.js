@@ -1,0 +1,5 @@
+// Documents. The comment after a name lists its params.
+
+export const DOCUMENT_ROUTES = {
+  documentList: 'DocumentList', // houseId
+};

@@ -1,0 +1,3 @@
+// The app lock. The comment after a name lists its params.
+
+export const LOCK_ROUTES = {};

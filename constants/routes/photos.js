@@ -1,0 +1,6 @@
+// Site photos. The comment after a name lists its params.
+
+export const PHOTO_ROUTES = {
+  photoTimeline: 'PhotoTimeline', // houseId, stage?, isConcealed?
+  photoCapture: 'PhotoCapture', // houseId, stage?
+};

@@ -1,0 +1,1 @@
+export async function generatePayments(deps, site) {}

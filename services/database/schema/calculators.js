@@ -1,0 +1,3 @@
+// Calculators and saved estimates.
+
+export const CALCULATOR_SCHEMA = '';

@@ -1,0 +1,3 @@
+// Documents.
+
+export const DOCUMENT_SCHEMA = '';

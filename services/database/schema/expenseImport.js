@@ -1,0 +1,3 @@
+// Import of expense sheets.
+
+export const EXPENSE_IMPORT_SCHEMA = '';

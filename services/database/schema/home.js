@@ -1,0 +1,3 @@
+// Records of a completed house.
+
+export const HOME_SCHEMA = '';

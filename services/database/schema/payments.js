@@ -1,0 +1,3 @@
+// Contacts and payments.
+
+export const PAYMENT_SCHEMA = '';

@@ -1,0 +1,3 @@
+// Site photos.
+
+export const PHOTO_SCHEMA = '';

@@ -8,5 +8,8 @@ export default function createBackButtonAdapter() {
       const subscription = BackHandler.addEventListener('hardwareBackPress', handler);
       return () => subscription.remove();
     },
+
+    /** Leaves the app, as a press that no handler consumes does. */
+    exitApp: () => BackHandler.exitApp(),
   };
 }

@@ -7,15 +7,19 @@ import createNodeImageProcessor from './nodeImageProcessor';
 import createNodeSecureStore from './nodeSecureStore';
 import createNodeSqlite from './nodeSqlite';
 
-export function createNodeAdapters({ dataDirectory, getCurrentTime = () => new Date() }) {
+export function createNodeAdapters({
+  dataDirectory,
+  getCurrentTime = () => new Date(),
+  getMonotonicTimeMs = () => performance.now(),
+}) {
   fs.mkdirSync(dataDirectory, { recursive: true });
   const files = createNodeFiles(dataDirectory);
-  const clock = { getCurrentTime };
+  const clock = { getCurrentTime, getMonotonicTimeMs };
   return {
     clock,
     files,
     imageProcessor: createNodeImageProcessor(files),
-    secureStore: createNodeSecureStore(),
+    secureStore: createNodeSecureStore(path.join(dataDirectory, 'secureStore')),
     sqlite: createNodeSqlite(path.join(dataDirectory, 'plinthbook.db')),
   };
 }
@@ -23,6 +27,7 @@ export function createNodeAdapters({ dataDirectory, getCurrentTime = () => new D
 /**
  * Resolves to deps on a migrated database file in options.dataDirectory.
  * @param options.getCurrentTime Returns a Date.
+ * @param options.getMonotonicTimeMs Returns milliseconds that never decrease.
  * @param options.migrations Replaces the app's migrations.
  */
 export function createNodeDeps(options) {

@@ -7,12 +7,17 @@ const MAX_EVENT_COUNT = 50;
 
 export const useDeviceStore = create(() => ({
   clockOffsetMs: 0,
+  monotonicOffsetMs: 0,
+  biometricsOutcome: 'Match',
+  biometricsPromptCount: 0,
+  isSecureStoreFailing: false,
   deniedPermissions: [],
   isDiskFull: false,
   isWhatsAppMissing: false,
   events: [],
   ...JSON.parse(localStorage.getItem(STORAGE_KEY)),
   appState: 'active',
+  isScreenPrivacyEnabled: false,
 }));
 
 useDeviceStore.subscribe((state) => localStorage.setItem(STORAGE_KEY, JSON.stringify(state)));
@@ -22,8 +27,12 @@ export function logDeviceEvent(type, detail) {
   useDeviceStore.setState(({ events }) => ({ events: [...events, { type, detail }].slice(-MAX_EVENT_COUNT) }));
 }
 
+/** A negative durationMs sets the wall clock back and leaves the monotonic clock unchanged. */
 export function advanceClock(durationMs) {
-  useDeviceStore.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + durationMs }));
+  useDeviceStore.setState(({ clockOffsetMs, monotonicOffsetMs }) => ({
+    clockOffsetMs: clockOffsetMs + durationMs,
+    monotonicOffsetMs: monotonicOffsetMs + Math.max(durationMs, 0),
+  }));
 }
 
 /** Sends the app to the background, advances the clock by durationMs and brings the app back. */

@@ -1,8 +1,11 @@
 // Stand-ins for the clock, app state, Back button (the Escape key), links, haptics and splash screen.
 import { navigationRef } from '../../navigation/navigationRef';
-import { logDeviceEvent, useDeviceStore } from './deviceStore';
+import { backgroundApp, logDeviceEvent, useDeviceStore } from './deviceStore';
 
-export const clock = { getCurrentTime: () => new Date(Date.now() + useDeviceStore.getState().clockOffsetMs) };
+export const clock = {
+  getCurrentTime: () => new Date(Date.now() + useDeviceStore.getState().clockOffsetMs),
+  getMonotonicTimeMs: () => performance.now() + useDeviceStore.getState().monotonicOffsetMs,
+};
 
 export const appState = {
   getCurrentState: () => useDeviceStore.getState().appState,
@@ -27,6 +30,7 @@ export const backButton = {
       backHandlers.delete(handler);
     };
   },
+  exitApp: () => backgroundApp(0),
 };
 
 export const links = {

@@ -1,4 +1,4 @@
-// The root component: providers, database start-up and the navigator.
+// The root component: providers, database start-up, the lock and the navigator.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
@@ -14,6 +14,7 @@ import { DepsContext } from './contexts/DepsContext';
 import { closeOverlays } from './contexts/overlays';
 import TextExtractionRunner from './features/documents/components/TextExtractionRunner';
 import LockGate from './features/lock/components/LockGate';
+import useLockStartup from './features/lock/hooks/useLockStartup';
 import useStartup from './hooks/useStartup';
 import RootNavigator from './navigation/RootNavigator';
 import DatabaseErrorScreen from './screens/DatabaseErrorScreen';
@@ -22,10 +23,11 @@ const FONT_SOURCES = { [FONTS.regular]: Inter_400Regular, [FONTS.medium]: Inter_
 
 export default function App({ adapters }) {
   const { deps, draftRoutes, error, retry } = useStartup(adapters);
+  const isLockLoaded = useLockStartup(adapters);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   // Drafts are not reopened after a render error, because one of them may have caused it.
   const [hasRenderFailed, setHasRenderFailed] = useState(false);
-  const isReady = Boolean((deps || error) && (areFontsLoaded || fontError));
+  const isReady = Boolean((deps || error) && isLockLoaded && (areFontsLoaded || fontError));
 
   useEffect(() => {
     if (isReady) adapters.splashScreen.hide();

@@ -1,15 +1,17 @@
-// A short message that disappears by itself.
+// A short message that disappears by itself. While the app is locked, it is neither shown nor announced.
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { useIsAppLocked } from '../../contexts/AppLockedContext';
 import { useOverlayStore } from '../../contexts/overlays';
 import AppText from '../common/AppText';
 
 const TOAST_DURATION_MS = 3500;
 
 export default function Toast() {
-  const toast = useOverlayStore((state) => state.toast);
+  const isAppLocked = useIsAppLocked();
+  const toast = useOverlayStore((state) => (isAppLocked ? null : state.toast));
   const insets = useSafeAreaInsets();
 
   useEffect(() => {

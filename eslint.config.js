@@ -39,6 +39,30 @@ const DEVICE_MODULES = [
 ];
 const DEVICE_APIS = ['Alert', 'AppState', 'BackHandler', 'Linking', 'Modal', 'Platform', 'Share'];
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];
+const NETWORK_FUNCTIONS = [
+  'downloadFileAsync',
+  'createDownloadTask',
+  'createDownloadResumable',
+  'createUploadTask',
+  'uploadAsync',
+  'DownloadTask',
+  'UploadTask',
+  'getDevicePushTokenAsync',
+  'getExpoPushTokenAsync',
+  'setAutoServerRegistrationEnabledAsync',
+  'subscribeToTopicAsync',
+  'unsubscribeFromTopicAsync',
+  'unregisterForNotificationsAsync',
+];
+// A regular expression in a selector cannot contain a slash, so \x2F stands for it.
+const NETWORK_SYNTAX = [
+  `Identifier[name=/^(${NETWORK_FUNCTIONS.join('|')})$/]`,
+  'MemberExpression[property.name="upload"]',
+  'ImportSpecifier[imported.name="Networking"]',
+  String.raw`Literal[value=/^(expo\x2Ffetch|expo-updates|react-native\x2FLibraries\x2F(Network|WebSocket))/]`,
+  String.raw`Literal[value=/^(http|ws)s?:\x2F\x2F(?!www\.w3\.org\x2F)/i]`,
+  String.raw`TemplateElement[value.raw=/(http|ws)s?:\x2F\x2F(?!www\.w3\.org\x2F)/i]`,
+].map((selector) => ({ selector, message: 'App code makes no network request and names no remote URL.' }));
 const BROWSER_GLOBALS = ['window', 'document', 'localStorage', 'location', 'name', 'status', 'event', 'close', 'open'];
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
@@ -66,7 +90,7 @@ const importZones = [
 ];
 
 module.exports = [
-  { ignores: ['**/dist/', '**/.expo/', '.cache/', 'assets/generated/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', '.cache/', 'assets/generated/', 'test-results/', 'android/', 'ios/'] },
   ...expoConfig,
   {
     settings: { 'import/ignore': ['node_modules', '\\.json$'] },
@@ -87,11 +111,13 @@ module.exports = [
         'error',
         ...MISSING_IN_HERMES,
         ...LOCALE_DEPENDENT,
-        ...NETWORK_GLOBALS.flatMap((property) => ['globalThis', 'global'].map((object) => ({ object, property }))),
-        ...['downloadFileAsync', 'createDownloadTask', 'createUploadTask', 'upload'].map((property) => ({ property })),
+        ...NETWORK_GLOBALS.flatMap((property) =>
+          ['globalThis', 'global', 'self'].map((object) => ({ object, property })),
+        ),
       ],
       'no-restricted-syntax': [
         'error',
+        ...NETWORK_SYNTAX,
         {
           selector:
             'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',

@@ -53,11 +53,14 @@ export async function listDraftRoutes(deps) {
   return drafts.map((draft) => ({ name: draft.routeName, params: JSON.parse(draft.routeParams) }));
 }
 
-/** Deletes the draft with its attachments. */
+/** Deletes the draft with its attachments and its pending capture. */
 export async function deleteDraft(deps, route) {
-  await runDeviceTransaction(deps, (deps) =>
-    deps.database.run(sql`DELETE FROM drafts WHERE id = ${getDraftId(route)}`),
-  );
+  const draftId = getDraftId(route);
+  await runDeviceTransaction(deps, async (deps) => {
+    await deps.database.run(sql`DELETE FROM drafts WHERE id = ${draftId}`);
+    await deps.database.run(sql`
+      DELETE FROM deviceState WHERE key = ${PENDING_CAPTURE_KEY} AND value ->> 'draftId' = ${draftId}`);
+  });
 }
 
 /** Runs write(deps) and deletes the draft in one transaction. Resolves to the result of write. */
@@ -86,24 +89,30 @@ export async function removeDraftAttachment(deps, attachmentId) {
 }
 
 /**
- * Opens the camera or gallery for the draft's field fieldName. Android can kill the app meanwhile, so the launch is
- * recorded for recoverDraftImages.
+ * Opens the camera or gallery for the draft's field fieldName. Android can kill the app while the picker is open or
+ * while its images are imported, so the launch and then its result are recorded for recoverDraftImages.
  * @param source `camera` or `gallery`.
  */
 export async function pickDraftImages(deps, route, fieldName, source) {
-  const launchTimeMs = deps.clock.getCurrentTime().getTime();
-  await setDeviceState(deps, PENDING_CAPTURE_KEY, { draftId: getDraftId(route), fieldName, launchTimeMs });
+  const capture = { draftId: getDraftId(route), fieldName, launchTimeMs: deps.clock.getCurrentTime().getTime() };
+  await setDeviceState(deps, PENDING_CAPTURE_KEY, capture);
+  let images = [];
   try {
-    return await deps.imagePicker.pickImages(source);
+    images = await deps.imagePicker.pickImages(source);
+    return images;
   } finally {
-    await setDeviceState(deps, PENDING_CAPTURE_KEY, null);
+    await setDeviceState(deps, PENDING_CAPTURE_KEY, images.length > 0 ? { ...capture, images } : null);
   }
 }
 
-/** Resolves, once, to the images of a pickDraftImages call for this field that the end of the process interrupted. */
+/** Resolves, once, to the images picked for this field that were not imported before the process ended. */
 export async function recoverDraftImages(deps, route, fieldName) {
   const capture = await getDeviceState(deps, PENDING_CAPTURE_KEY);
   if (capture?.draftId !== getDraftId(route) || capture.fieldName !== fieldName) return [];
   await setDeviceState(deps, PENDING_CAPTURE_KEY, null);
-  return deps.imagePicker.recoverImages(capture.launchTimeMs);
+  if (!capture.images) return deps.imagePicker.recoverImages(capture.launchTimeMs);
+
+  // importPickedFiles removes each temporary file after its import.
+  const byteCounts = await Promise.all(capture.images.map((image) => deps.files.getSize(image.uri)));
+  return capture.images.filter((_, index) => byteCounts[index] !== null);
 }

@@ -1,62 +1,94 @@
 // The gesture and transform of a zoomable viewport.
 import { Gesture } from 'react-native-gesture-handler';
-import { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+// A pinch that ends below this scale returns to 1, because the image looks unzoomed but would not swipe.
+const MIN_ZOOMED_SCALE = 1.1;
 const MIN_SWIPE_DISTANCE = 60;
+const TIMING = { duration: 200 };
 
-/** Returns `{ gesture, zoomStyle, onLayout }`. onLayout belongs on the viewport, and zoomStyle on its content. */
-export default function useZoomGesture({ onSwipe } = {}) {
-  const size = useSharedValue({ width: 0, height: 0 });
-  const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
+/** Returns the largest `{ width, height }` with aspectRatio that fits in bounds. */
+function fitAspectRatio(aspectRatio, bounds) {
+  'worklet';
+  const width = Math.min(bounds.width, bounds.height * aspectRatio);
+  return { width, height: width / aspectRatio };
+}
 
-  const applyTransform = (scale, x, y) => {
+/**
+ * Returns `{ gesture, zoomStyle, onLayout }`. onLayout belongs on the viewport, and zoomStyle on its content.
+ * @param options.aspectRatio That of an image centred in the viewport. Panning then stops at the image's edges.
+ */
+export default function useZoomGesture({ aspectRatio, onSwipe } = {}) {
+  const viewportSize = useSharedValue({ width: 0, height: 0 });
+  const scale = useSharedValue(1);
+  const translateX = useSharedValue(0);
+  const translateY = useSharedValue(0);
+  const swipeOffset = useSharedValue(0);
+
+  const applyTransform = (nextScale, x, y, isAnimated) => {
     'worklet';
-    const maxX = (size.get().width * (scale - 1)) / 2;
-    const maxY = (size.get().height * (scale - 1)) / 2;
-    transform.set({ scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) });
+    const viewport = viewportSize.get();
+    const content = aspectRatio ? fitAspectRatio(aspectRatio, viewport) : viewport;
+    const maxX = Math.max(0, content.width * nextScale - viewport.width) / 2;
+    const maxY = Math.max(0, content.height * nextScale - viewport.height) / 2;
+    const setValue = (sharedValue, value) => sharedValue.set(isAnimated ? withTiming(value, TIMING) : value);
+    setValue(scale, nextScale);
+    setValue(translateX, clamp(x, -maxX, maxX));
+    setValue(translateY, clamp(y, -maxY, maxY));
   };
 
-  // Scales by factor and keeps the content under the viewport point (focalX, focalY) in place.
-  const zoomAround = (factor, focalX, focalY) => {
+  // Keeps the content under the viewport point (focalX, focalY) stationary.
+  const zoomAround = (targetScale, focalX, focalY, isAnimated) => {
     'worklet';
-    const { scale, x, y } = transform.get();
-    const nextScale = clamp(scale * factor, 1, MAX_SCALE);
-    const offsetX = focalX - size.get().width / 2;
-    const offsetY = focalY - size.get().height / 2;
-    applyTransform(
-      nextScale,
-      offsetX - ((offsetX - x) * nextScale) / scale,
-      offsetY - ((offsetY - y) * nextScale) / scale,
-    );
+    const nextScale = clamp(targetScale, 1, MAX_SCALE);
+    const factor = nextScale / scale.get();
+    const offsetX = focalX - viewportSize.get().width / 2;
+    const offsetY = focalY - viewportSize.get().height / 2;
+    const x = offsetX - (offsetX - translateX.get()) * factor;
+    const y = offsetY - (offsetY - translateY.get()) * factor;
+    applyTransform(nextScale, x, y, isAnimated);
   };
 
-  const pinch = Gesture.Pinch().onChange((event) => zoomAround(event.scaleChange, event.focalX, event.focalY));
+  const pinch = Gesture.Pinch()
+    .onChange((event) => zoomAround(scale.get() * event.scaleChange, event.focalX, event.focalY, false))
+    .onEnd(() => {
+      if (scale.get() < MIN_ZOOMED_SCALE) applyTransform(1, 0, 0, true);
+    });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(MIN_SWIPE_DISTANCE / 2)
-    .onStart((event) => zoomAround(transform.get().scale > 1 ? 0 : DOUBLE_TAP_SCALE, event.x, event.y));
+    .onStart((event) => zoomAround(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, event.x, event.y, true));
   const pan = Gesture.Pan()
     .maxPointers(1)
     .onChange((event) => {
-      const { scale, x, y } = transform.get();
-      applyTransform(scale, x + event.changeX, y + event.changeY);
+      if (scale.get() > 1) {
+        applyTransform(scale.get(), translateX.get() + event.changeX, translateY.get() + event.changeY, false);
+      } else if (onSwipe) {
+        swipeOffset.set(event.translationX);
+      }
     })
     .onEnd((event, isSuccessful) => {
-      const isSwipe = isSuccessful && transform.get().scale === 1 && Math.abs(event.translationX) >= MIN_SWIPE_DISTANCE;
-      if (isSwipe && onSwipe) scheduleOnRN(onSwipe, -Math.sign(event.translationX));
+      const minDistance = Math.max(MIN_SWIPE_DISTANCE, Math.abs(event.translationY));
+      if (isSuccessful && onSwipe && scale.get() === 1 && Math.abs(event.translationX) >= minDistance) {
+        scheduleOnRN(onSwipe, -Math.sign(event.translationX));
+      }
+      swipeOffset.set(withTiming(0, TIMING));
     });
 
-  const zoomStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = transform.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: translateX.get() + swipeOffset.get() },
+      { translateY: translateY.get() },
+      { scale: scale.get() },
+    ],
+  }));
 
   return {
     gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
     zoomStyle,
-    onLayout: ({ nativeEvent: { layout } }) => size.set({ width: layout.width, height: layout.height }),
+    onLayout: ({ nativeEvent: { layout } }) => viewportSize.set({ width: layout.width, height: layout.height }),
   };
 }

@@ -7,6 +7,8 @@ import { joinUri } from '../../utils/paths';
 
 const PAPER_COLORS = ['#FFFFFF', '#FEF3C7', '#FCE7F3'];
 
+const renderCache = new Map();
+
 export function drawBill(index) {
   const lines = [0, 1, 2, 3, 4].map(
     (line) => `M190 ${330 + line * 70}h${200 + (line % 3) * 40}M530 ${330 + line * 70}h80`,
@@ -18,21 +20,31 @@ export function drawBill(index) {
     <path d="M460 780h150" stroke="#2563EB" stroke-width="36"/></g></svg>`;
 }
 
+/** Resolves to `{ bytes, width, height }` of the JPEG of svg. */
+async function renderSvg(deps, svg, maxEdgePx) {
+  const cacheKey = `${maxEdgePx} ${svg}`;
+  if (!renderCache.has(cacheKey)) {
+    const svgUri = joinUri(deps.files.cacheDirectoryUri, `${createId()}.svg`);
+    await deps.files.writeBytes(svgUri, new TextEncoder().encode(svg));
+    const { uri, width, height } = await deps.imageProcessor.renderJpeg(svgUri, { maxEdgePx });
+    renderCache.set(cacheKey, { bytes: await deps.files.readBytes(uri), width, height });
+    await Promise.all([deps.files.remove(svgUri), deps.files.remove(uri)]);
+  }
+  return renderCache.get(cacheKey);
+}
+
 /** Writes the image and the thumbnail of each row, and resolves to their `{ width, height, byteCount }`. */
 async function writeImageFiles(deps, svg, rows) {
-  const svgUri = joinUri(deps.files.cacheDirectoryUri, `${createId()}.svg`);
-  await deps.files.writeBytes(svgUri, new TextEncoder().encode(svg));
-  const image = await deps.imageProcessor.renderJpeg(svgUri, { maxEdgePx: IMAGE_MAX_EDGE_PX });
-  const thumbnail = await deps.imageProcessor.renderJpeg(svgUri, { maxEdgePx: THUMBNAIL_MAX_EDGE_PX });
-  const byteCount = await deps.files.getSize(image.uri);
+  const [image, thumbnail] = await Promise.all(
+    [IMAGE_MAX_EDGE_PX, THUMBNAIL_MAX_EDGE_PX].map((maxEdgePx) => renderSvg(deps, svg, maxEdgePx)),
+  );
   await Promise.all(
     rows.flatMap((row) => [
-      deps.files.copy(image.uri, getMediaUri(deps, row.path)),
-      deps.files.copy(thumbnail.uri, getMediaUri(deps, row.thumbnailPath)),
+      deps.files.writeBytes(getMediaUri(deps, row.path), image.bytes),
+      deps.files.writeBytes(getMediaUri(deps, row.thumbnailPath), thumbnail.bytes),
     ]),
   );
-  await Promise.all([svgUri, image.uri, thumbnail.uri].map((uri) => deps.files.remove(uri)));
-  return { width: image.width, height: image.height, byteCount };
+  return { width: image.width, height: image.height, byteCount: image.bytes.length };
 }
 
 /** @param images A list of `{ svg }` with the owner column, such as expenseId. Each distinct svg is rendered once. */

@@ -1,6 +1,7 @@
 // Stand-ins for the camera, gallery and file picker, on the browser's file chooser.
+import { isCalendarDate } from '../../utils/dates';
 import { parseExifDate } from '../../utils/exif';
-import { assertPermissionGranted } from './deviceStore';
+import { assertPermissionGranted, useDeviceStore } from './deviceStore';
 import { writeTemporaryBlob } from './files';
 
 const EXIF_SEGMENT_MAX_BYTES = 65536;
@@ -23,17 +24,27 @@ async function chooseFiles({ accept, multiple }, describeFile) {
   );
 }
 
+/** Resolves to the earliest EXIF date in file, because an edited photo lists its modification time first. */
+async function readCapturedDate(file) {
+  const exifValues = (await file.slice(0, EXIF_SEGMENT_MAX_BYTES).text()).split('\0');
+  return exifValues.map(parseExifDate).filter(isCalendarDate).sort()[0] ?? null;
+}
+
 export const imagePicker = {
   async pickImages(source) {
     const isGallery = source === 'gallery';
     assertPermissionGranted(isGallery ? 'photos' : 'camera');
     return chooseFiles({ accept: 'image/*', multiple: isGallery }, async (file) => ({
-      capturedDate: isGallery ? parseExifDate(await file.slice(0, EXIF_SEGMENT_MAX_BYTES).text()) : null,
+      capturedDate: isGallery ? await readCapturedDate(file) : null,
     }));
   },
 
-  // A browser discards an open file chooser on reload, so there is never a pending result.
-  recoverImages: async () => [],
+  // A browser discards an open file chooser on reload, so the simulated device's pendingImages is the pending result.
+  async recoverImages() {
+    const { pendingImages = [] } = useDeviceStore.getState();
+    useDeviceStore.setState({ pendingImages: [] });
+    return pendingImages;
+  },
 };
 
 export const documentPicker = {

@@ -1,12 +1,19 @@
 // JPEG files for browser tests.
 
-/** Returns an APP1 segment whose first image directory holds Orientation and DateTimeOriginal. */
+/** Returns an APP1 segment with Orientation, DateTimeOriginal and a GPS directory that holds a latitude. */
 function buildExifSegment(orientation, exifTime) {
-  const tiff = Buffer.alloc(58);
-  tiff.write('MM\0*\0\0\0\x08\0\x02', 'latin1');
-  Buffer.from([0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation]).copy(tiff, 10);
-  Buffer.from([0x90, 0x03, 0, 2, 0, 0, 0, 20, 0, 0, 0, 38]).copy(tiff, 22);
-  tiff.write(exifTime, 38, 'latin1');
+  const [timeOffset, gpsOffset, latitudeOffset] = [50, 70, 88];
+  const tiff = Buffer.alloc(112);
+  tiff.write('MM\0*\0\0\0\x08\0\x03', 'latin1');
+  tiff.set([0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation], 10);
+  tiff.set([0x88, 0x25, 0, 4, 0, 0, 0, 1, 0, 0, 0, gpsOffset], 22);
+  tiff.set([0x90, 0x03, 0, 2, 0, 0, 0, 20, 0, 0, 0, timeOffset], 34);
+  tiff.write(exifTime, timeOffset, 'latin1');
+  tiff.set([0, 1, 0, 2, 0, 5, 0, 0, 0, 3, 0, 0, 0, latitudeOffset], gpsOffset);
+  tiff.set(
+    [9, 55, 30].flatMap((numerator) => [0, 0, 0, numerator, 0, 0, 0, 1]),
+    latitudeOffset,
+  );
   return Buffer.concat([Buffer.from([0xff, 0xe1, 0, tiff.length + 8]), Buffer.from('Exif\0\0'), tiff]);
 }
 

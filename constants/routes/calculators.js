@@ -2,5 +2,8 @@
 
 export const CALCULATOR_ROUTES = {
   calculatorsTab: 'CalculatorsTab',
-  estimateList: 'EstimateList', // houseId
+  calculator: 'Calculator', // calculator, houseId?, inputs?, units?
+  estimateList: 'EstimateList', // houseId?
+  estimate: 'Estimate', // estimateId
+  estimateForm: 'EstimateForm', // estimateId to edit, or initialValues
 };

@@ -78,7 +78,7 @@ test('shows the category budgets that a plan replaces', async ({ app }) => {
   await app.navigate('Calculator', { calculator: 'BudgetPlan' });
   await expect(app.getInput('Total budget')).toHaveValue('30,00,000');
   await app.pressButton('Use as category budgets');
-  await expect(app.dialog).toContainText('Steel₹5,00,000₹3,30,000');
+  await expect(app.dialog).toContainText('SteelReplaces ₹5,00,000₹3,30,000');
   await app.pressButton('Replace');
   await app.navigate('CategoryBudgets', { houseId });
   await expect(app.getButton(/^Steel/)).toContainText('₹3,30,000');

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import { COLORS, SIZES, SPACING } from '../../../constants/theme';
 
-/** @param props.labelFlex The width of the first column, relative to an amount column. */
-export default function AmountTable({ label, headers, rows, labelFlex, rowStyle }) {
+export default function AmountTable({ label, headers, rows }) {
   const renderRow = (cells, rowIndex) => (
-    <View key={cells[0]} role="row" accessible style={[styles.row, rowIndex > 0 && styles.divided, rowStyle]}>
+    <View key={cells[0]} role="row" accessible style={[styles.row, rowIndex > 0 && styles.divided]}>
       {cells.map((text, columnIndex) => (
         <AppText
           key={columnIndex}
@@ -15,7 +14,7 @@ export default function AmountTable({ label, headers, rows, labelFlex, rowStyle 
           tone={rowIndex === 0 ? 'muted' : 'default'}
           align={columnIndex === 0 ? 'left' : 'right'}
           isNumeric
-          style={{ flex: columnIndex === 0 ? labelFlex : 1 }}
+          style={columnIndex === 0 ? styles.labelCell : styles.amountCell}
         >
           {text}
         </AppText>
@@ -30,6 +29,8 @@ export default function AmountTable({ label, headers, rows, labelFlex, rowStyle 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  labelCell: { flex: 2 },
+  amountCell: { flex: 5 },
   divided: { borderTopWidth: SIZES.border, borderColor: COLORS.border },
 });

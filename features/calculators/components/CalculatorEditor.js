@@ -10,7 +10,7 @@ import { ROUTES } from '../../../constants/routes';
 import { useDeps } from '../../../contexts/DepsContext';
 import useCalculatorForm from '../hooks/useCalculatorForm';
 import useCalculatorUnits from '../hooks/useCalculatorUnits';
-import { getHouseInputs, getInitialValues, listInputFields } from '../services/calculatorValues';
+import { getHouseInputs, getInitialValues } from '../services/calculatorValues';
 import { shareEstimate } from '../services/estimateSharing';
 import { NO_HOUSE_LABEL, buildHouseOptions } from '../services/houseOptions';
 import BudgetActions from './BudgetActions';
@@ -38,8 +38,7 @@ export default function CalculatorEditor({
   const unitState = useCalculatorUnits(initialUnits);
   const { units } = unitState;
   const formState = useCalculatorForm(calculator, initialInputs ?? getHouseInputs(calculator, house), units);
-  const { form, inputs, outputs, result, messagesByField } = formState;
-  const invalidField = listInputFields(calculator).find((field) => field.name in messagesByField);
+  const { form, inputs, outputs, result, errorSummary } = formState;
   const PlanActions = PLAN_ACTIONS[calculator.key];
 
   async function chooseHouse() {
@@ -66,9 +65,7 @@ export default function CalculatorEditor({
     <Screen
       {...screenProps}
       actions={[{ icon: 'share-outline', label: 'Share', isDisabled: !result, onPress: shareResult }]}
-      footer={
-        <CalculatorFooter headline={result?.headline} invalidLabel={invalidField?.label} onSave={openEstimateForm} />
-      }
+      footer={<CalculatorFooter headline={result?.headline} errorSummary={errorSummary} onSave={openEstimateForm} />}
     >
       {calculator.houseColumns && houses.length > 0 && (
         <SelectButton label="House" text={house?.name} placeholder={NO_HOUSE_LABEL} onPress={chooseHouse} />

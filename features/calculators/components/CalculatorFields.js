@@ -8,7 +8,7 @@ import SegmentedControl from '../../../components/common/SegmentedControl';
 import MoreSection from '../../../components/forms/MoreSection';
 import { SPACING } from '../../../constants/theme';
 import { UNIT_SYSTEMS } from '../constants';
-import { getUnitSystem } from '../services/calculatorValues';
+import { getUnitSystem, hasAdvancedChanges } from '../services/calculatorValues';
 import CalculatorField from './CalculatorField';
 
 const FEET_HINT = `Type feet and inches like 10'6".`;
@@ -24,10 +24,8 @@ export default function CalculatorFields({ calculator, editor }) {
   const mainRows = selectActiveRows(calculator.fields, editor.inputs);
   const advancedRows = selectActiveRows(calculator.advancedFields, editor.inputs);
   const hasLengths = mainRows.flat().some((field) => field.unitsBySystem);
-
-  // An error opens More, which then stays open while the owner corrects it.
-  const [isMoreInUse, setIsMoreInUse] = useState(false);
-  if (!isMoreInUse && advancedRows.flat().some((field) => field.name in editor.messagesByField)) setIsMoreInUse(true);
+  const hasAdvancedError = advancedRows.flat().some((field) => field.name in editor.messagesByField);
+  const [isMoreInUse] = useState(() => hasAdvancedChanges(calculator, editor.inputs));
 
   const renderRow = (fields) => (
     <Row key={fields[0].label} isEqualWidth>
@@ -70,7 +68,10 @@ export default function CalculatorFields({ calculator, editor }) {
       )}
       {mainRows.map(renderRow)}
       {advancedRows.length > 0 && (
-        <MoreSection summary={calculator.advancedSummary} isInUse={isMoreInUse}>
+        <MoreSection
+          summary={hasAdvancedError ? editor.errorSummary : calculator.advancedSummary}
+          isInUse={isMoreInUse}
+        >
           {advancedRows.map(renderRow)}
         </MoreSection>
       )}

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../../components/common/Button';
 import Notice from '../../../components/common/Notice';
 import { confirmAction } from '../../../components/overlays/dialogs';
-import { SIZES } from '../../../constants/theme';
+import { SIZES, SPACING } from '../../../constants/theme';
 import { useDeps } from '../../../contexts/DepsContext';
 import { showToast } from '../../../contexts/overlays';
 import { findOption } from '../../../utils/collections';
@@ -12,24 +12,22 @@ import PlanGapNotice from '../../budget/components/PlanGapNotice';
 import { getCategoryBudgets } from '../../budget/services/categoryBudgetService';
 import { EXPENSE_CATEGORIES } from '../../expenses/constants';
 import { applyBudgetPlan } from '../services/planService';
-import AmountTable from './AmountTable';
 import CompletedHouseNotice from './CompletedHouseNotice';
+import FigureRow from './FigureRow';
 
-const HEADERS = ['Category', 'Now', 'New'];
-
-// The table scrolls by itself, so that the dialog's buttons stay in view.
+// The list scrolls by itself, so that the dialog's buttons stay in view.
 function PlanComparison({ house, totalPaise, categoryRows, currentPaiseByCategory }) {
-  const rows = categoryRows.map(({ category, amountPaise }) => {
-    const { label, shortLabel = label } = findOption(EXPENSE_CATEGORIES, category);
-    return [
-      shortLabel,
-      ...[currentPaiseByCategory[category], amountPaise].map((paise) => (paise ? formatRupees(paise) : 'None')),
-    ];
-  });
+  const figures = categoryRows.map(({ category, amountPaise }) => ({
+    label: findOption(EXPENSE_CATEGORIES, category).label,
+    value: formatRupees(amountPaise),
+    caption: currentPaiseByCategory[category] && `Replaces ${formatRupees(currentPaiseByCategory[category])}`,
+  }));
   return (
     <>
-      <ScrollView nestedScrollEnabled persistentScrollbar tabIndex={0} style={styles.table}>
-        <AmountTable label="Category budgets" headers={HEADERS} rows={rows} labelFlex={1} />
+      <ScrollView nestedScrollEnabled persistentScrollbar tabIndex={0} style={styles.list}>
+        {figures.map((figure) => (
+          <FigureRow key={figure.label} figure={figure} />
+        ))}
       </ScrollView>
       {house.budgetPaise === 0 && (
         <Notice message={`The house has no budget yet, so it gets ${formatRupees(totalPaise)}.`} />
@@ -68,5 +66,5 @@ export default function CategoryBudgetActions({ house, inputs, outputs: { catego
 }
 
 const styles = StyleSheet.create({
-  table: { maxHeight: 2 * SIZES.chart },
+  list: { maxHeight: 2 * SIZES.chart, marginHorizontal: -SPACING.lg },
 });

@@ -25,13 +25,7 @@ export default function RepaymentCard({ inputs, outputs: { yearlyRows } }) {
   return (
     <Card isList>
       <RepaymentChart rows={yearlyRows} style={styles.chart} />
-      <AmountTable
-        label="Yearly breakdown"
-        headers={HEADERS}
-        rows={visibleRows.map(toCells)}
-        labelFlex={0.4}
-        rowStyle={styles.row}
-      />
+      <AmountTable label="Yearly breakdown" headers={HEADERS} rows={visibleRows.map(toCells)} />
       {visibleRows.length < yearlyRows.length && (
         <Button variant="link" label={`Show all ${yearlyRows.length} years`} onPress={() => setIsExpanded(true)} />
       )}
@@ -41,5 +35,4 @@ export default function RepaymentCard({ inputs, outputs: { yearlyRows } }) {
 
 const styles = StyleSheet.create({
   chart: { padding: SPACING.lg, paddingBottom: SPACING.sm },
-  row: { paddingHorizontal: SPACING.lg },
 });

@@ -29,7 +29,13 @@ export default function EstimateFormScreen({ navigation, route }) {
 
   return (
     <RecordForm schema={estimateSchema} {...(estimateId ? editProps : addProps)}>
-      <TextField name="name" label="Name" placeholder="Roof slab" autoFocus={!estimateId} />
+      <TextField
+        name="name"
+        label="Name"
+        placeholder="Roof slab"
+        autoFocus={!estimateId}
+        selectTextOnFocus={!estimateId}
+      />
       <SelectField
         name="houseId"
         label="House"

@@ -6,7 +6,6 @@ import { ROUTES } from '../../../constants/routes';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import { findOption } from '../../../utils/collections';
 import { formatDate, toCalendarDate } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
 import useHouse from '../../houses/hooks/useHouse';
 import CalculatorIcon from '../components/CalculatorIcon';
 import { describeResult } from '../services/calculatorValues';
@@ -30,7 +29,7 @@ export default function EstimateListScreen({ navigation, route }) {
       <ListRow
         leading={<CalculatorIcon calculator={calculator} />}
         title={estimate.name}
-        subtitle={joinDetails(calculator.label, !houseId && (estimate.houseName ?? NO_HOUSE_LABEL))}
+        subtitle={houseId ? calculator.label : (estimate.houseName ?? NO_HOUSE_LABEL)}
         value={describeResult(calculator, estimate).headline.value}
         detail={formatDate(toCalendarDate(new Date(estimate.createdAt)))}
         onPress={() => navigation.navigate(ROUTES.estimate, { estimateId: estimate.id })}

@@ -59,8 +59,20 @@ export function listOverriddenFields({ rules }, values) {
   );
 }
 
+/** Returns true if an advanced input differs from the default that the main inputs give it. */
+export function hasAdvancedChanges({ rules, fields }, inputs) {
+  const mainInputs = Object.fromEntries(fields.flat().map((field) => [field.name, inputs[field.name]]));
+  const defaults = resolveInputs(rules, mainInputs).inputs;
+  return Object.keys(inputs).some((field) => inputs[field] !== defaults[field]);
+}
+
 function getMessage({ messages }, code, inputs) {
   return typeof messages[code] === 'function' ? messages[code](inputs) : messages[code];
+}
+
+function summarizeError(calculator, error, inputs) {
+  const { label } = listInputFields(calculator).find((field) => field.name === error.field);
+  return calculator.errorSummaries?.[error.code]?.(inputs) ?? `Check “${label}”`;
 }
 
 function describeInputError(field, { min, max }, unit, code, value) {
@@ -94,8 +106,8 @@ export function describeResult(calculator, { inputs, outputs, units }) {
 }
 
 /**
- * Returns `{ inputs, outputs, result, messagesByField }`. result is null if a value is invalid. A warning that
- * concerns one field moves from result to messagesByField.
+ * Returns `{ inputs, outputs, result, messagesByField, errorSummary }`. If a value is invalid, result is null and
+ * errorSummary names the first error. A warning that concerns one field moves from result to messagesByField.
  */
 export function evaluateValues(calculator, values, units) {
   const rawInputs = toRawInputs(calculator, values);
@@ -110,7 +122,10 @@ export function evaluateValues(calculator, values, units) {
       getMessage(calculator, code, inputs) ??
       describeInputError(field, calculator.rules[field.name], getFieldUnit(field, units), code, values[field.name]);
   }
-  if (outputs.errors.length > 0) return { inputs, outputs, result: null, messagesByField };
+  if (outputs.errors.length > 0) {
+    const errorSummary = summarizeError(calculator, outputs.errors[0], inputs);
+    return { inputs, outputs, result: null, messagesByField, errorSummary };
+  }
 
   const result = describeResult(calculator, { inputs, outputs, units });
   for (const { field, message } of result.warnings) if (field) messagesByField[field] = message;

@@ -42,6 +42,11 @@ it.each([
   expect(result).toBeNull();
 });
 
+it('summarizes an error by its field, or by the sum of the shares', () => {
+  expect(evaluateChanges('BudgetPlan', { cementPercent: 101 }).errorSummary).toBe('Check “Cement”');
+  expect(evaluateChanges('BudgetPlan', { cementPercent: 12 }).errorSummary).toBe('Shares add up to 103%');
+});
+
 it('reads an empty field as 0 where 0 is allowed', () => {
   expect(evaluateChanges('Steel', { wastagePercent: null }).outputs.purchaseSteelKg).toBe(4000);
 });

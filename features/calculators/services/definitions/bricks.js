@@ -1,13 +1,12 @@
 // The bricks and blocks calculator.
 import { BRICK_RULES, calculateBricks } from '../formulas/bricks';
-import { toCft } from '../formulas/materials';
 import { OPENING_AREA_FIELD, defineLengthField, defineRateField } from './fields';
 import {
   buildCostStep,
   buildMortarSteps,
   describeAmount,
   describeCementAndSand,
-  describeVolume,
+  describeVolumeM3,
   formatM3,
   formatMm,
   formatSqft,
@@ -27,7 +26,7 @@ function describeResult(inputs, outputs, formatLength) {
     headline: describeBricks(inputs, outputs),
     figures: [
       ...describeCementAndSand(outputs),
-      describeVolume('Wall', toCft(outputs.wallVolumeM3)),
+      describeVolumeM3('Wall', outputs.wallVolumeM3),
       describeAmount('Cost', outputs.brickCostPaise, 'Without mortar and labour'),
     ],
     steps: [

@@ -49,6 +49,7 @@ export const BUDGET_PLAN_CALCULATOR = {
   advancedFields: PERCENT_FIELDS.flatMap((_, index) =>
     index % 2 === 0 ? [PERCENT_FIELDS.slice(index, index + 2)] : [],
   ),
+  errorSummaries: { PercentSumNot100: (inputs) => `Shares add up to ${formatPercent(sumCategoryPercents(inputs))}` },
   messages: {
     PercentSumNot100: describePercentSum,
     BudgetUnusuallyLow: 'This is below ₹1,200 per sq ft, which is rarely enough to finish a house.',

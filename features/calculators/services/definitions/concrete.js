@@ -3,7 +3,6 @@ import { findOption } from '../../../../utils/collections';
 import { formatNumber } from '../../../../utils/numbers';
 import { CEMENT_BAG_M3, CONCRETE_GRADES } from '../../constants';
 import { CONCRETE_RULES, DRY_CONCRETE_FACTOR, calculateConcrete } from '../formulas/concrete';
-import { toCft } from '../formulas/materials';
 import { VOLUME_UNITS } from '../units';
 import {
   CEMENT_AND_SAND_RATE_FIELDS,
@@ -16,7 +15,15 @@ import {
   defineRateField,
   defineThicknessField,
 } from './fields';
-import { buildCostStep, buildPurchaseStep, describeAmount, describeVolume, formatBags, formatM3 } from './figures';
+import {
+  buildCostStep,
+  buildPurchaseStep,
+  describeAmount,
+  describeVolume,
+  describeVolumeM3,
+  formatBags,
+  formatM3,
+} from './figures';
 
 function describeMix({ grade }) {
   const { sandParts, aggregateParts } = findOption(CONCRETE_GRADES, grade);
@@ -41,7 +48,7 @@ function describeResult(inputs, outputs, formatLength) {
     figures: [
       describeVolume('Sand', outputs.sandCft, outputs.purchaseSandCft, outputs.sandM3),
       describeVolume('Aggregate', outputs.aggregateCft, outputs.purchaseAggregateCft, outputs.aggregateM3),
-      hasDimensions && describeVolume('Concrete', toCft(outputs.wetVolumeM3)),
+      hasDimensions && describeVolumeM3('Concrete', outputs.wetVolumeM3),
       describeAmount('Cost of materials', outputs.totalCostPaise),
     ],
     steps: [

@@ -4,7 +4,8 @@ import { formatRupees, roundToRupee } from '../../../../utils/money';
 import { formatCount, formatNumber } from '../../../../utils/numbers';
 import { joinDetails } from '../../../../utils/text';
 import { CEMENT_BAG_M3, CFT_PER_UNIT, M2_PER_SQFT, M3_PER_CFT } from '../../constants';
-import { DRY_MORTAR_FACTOR } from '../formulas/materials';
+import { DRY_MORTAR_FACTOR, toCft } from '../formulas/materials';
+import { roundHalfUp } from '../formulas/rounding';
 
 export const formatWholeRupees = (paise) => formatRupees(roundToRupee(paise));
 export const formatSqft = (areaSqft) => `${formatNumber(areaSqft)} sq ft`;
@@ -42,6 +43,11 @@ export function describeArea(label, areaSqft, purchaseSqft) {
 export function describeVolume(label, volumeCft, purchaseCft, volumeM3 = volumeCft * M3_PER_CFT) {
   const caption = joinDetails(formatM3(volumeM3), formatCount(volumeCft / CFT_PER_UNIT, 'unit'));
   return { ...describeQuantity(label, formatCft, volumeCft, purchaseCft), caption };
+}
+
+/** An output in m³ has 3 decimals, which fix only 1 decimal of its cft. */
+export function describeVolumeM3(label, volumeM3) {
+  return describeVolume(label, roundHalfUp(toCft(volumeM3), 1), undefined, volumeM3);
 }
 
 export function describeSteel(steelKg, purchaseKg) {

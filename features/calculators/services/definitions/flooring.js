@@ -92,7 +92,7 @@ export const FLOORING_CALCULATOR = {
       defineRateField('labourRatePaisePerSqft', 'Labour rate', 'sq ft'),
     ],
   ],
-  advancedSummary: 'Skirting, mortar bed, wastage, rates',
+  advancedSummary: 'Skirting, mortar, wastage, rates',
   advancedFields: [
     SKIRTING_FIELDS,
     [defineThicknessField('bedThicknessMm', 'Mortar bed'), MORTAR_MIX_FIELD],

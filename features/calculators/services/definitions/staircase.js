@@ -1,10 +1,9 @@
 // The staircase calculator.
 import { formatCount, formatNumber } from '../../../../utils/numbers';
 import { MM_PER_M, M_PER_INCH } from '../../constants';
-import { toCft } from '../formulas/materials';
 import { STAIRCASE_RULES, calculateStaircase } from '../formulas/staircase';
 import { defineLengthField, defineModeField, defineThicknessField } from './fields';
-import { describeVolume, formatM3, formatMm } from './figures';
+import { describeVolumeM3, formatM3, formatMm } from './figures';
 
 function describeResult(inputs, outputs, formatLength) {
   const riseText = formatLength(inputs.floorHeightM / outputs.flightCount);
@@ -25,7 +24,7 @@ function describeResult(inputs, outputs, formatLength) {
       { label: 'Each riser', value: riserText, caption: `${formatNumber(outputs.riserMm / MM_PER_M / M_PER_INCH)} in` },
       { label: 'Floor space', value: `${formatLength(outputs.totalLengthM)} × ${formatLength(outputs.totalWidthM)}` },
       { label: 'Slope', value: `${formatNumber(outputs.pitchDegrees, 1)}°` },
-      describeVolume('Concrete', toCft(outputs.concreteVolumeM3)),
+      describeVolumeM3('Concrete', outputs.concreteVolumeM3),
     ],
     links: [
       {

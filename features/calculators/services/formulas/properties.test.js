@@ -48,7 +48,7 @@ const budgetInputsArbitrary = fc
     return { ...inputs, ...Object.fromEntries(percents) };
   });
 
-function assertProperty(arbitrary, predicate, numRuns = PROPERTY_OPTIONS.numRuns) {
+function assertProperty(arbitrary, predicate, numRuns = 500) {
   fc.assert(fc.property(arbitrary, predicate), { ...PROPERTY_OPTIONS, numRuns });
 }
 

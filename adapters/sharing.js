@@ -1,5 +1,6 @@
 // The system share sheet.
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { createTaskQueue } from '../utils/async';
 import { getFileName } from '../utils/paths';
 
@@ -9,5 +10,6 @@ export default function createSharingAdapter() {
   return {
     /** Resolves when the sheet closes, whether the file was sent or not. uri must be a `file://` URI. */
     shareFile: (uri, { mimeType }) => enqueue(() => shareAsync(uri, { mimeType, dialogTitle: getFileName(uri) })),
+    shareText: (message) => enqueue(() => Share.share({ message })),
   };
 }

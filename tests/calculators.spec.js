@@ -1,4 +1,3 @@
-const fs = require('node:fs');
 const { AxeBuilder } = require('@axe-core/playwright');
 const { expect, test } = require('./support/fixtures');
 
@@ -54,8 +53,8 @@ test('needs about 8 bags for 1 m³ of M20, and shares the working', async ({ app
   await expect(app.getInput('Wet volume')).toHaveValue('1');
   await expect(getResult(app)).toContainText('8.07 bagsBuy 9');
 
-  const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Share')]);
-  expect(fs.readFileSync(await download.path(), 'utf8')).toContain('Bags: 0.28 ÷ 0.0347 = 8.07 bags');
+  await app.pressButton('Share');
+  expect((await app.listDeviceEvents('share'))[0]).toContain('Bags: 0.28 ÷ 0.0347 = 8.07 bags');
 });
 
 test('shows an EMI of ₹12,668 and 10 yearly rows, with no serious accessibility violation', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-// Stand-in for the share sheet: the file is downloaded.
+// Stand-in for the share sheet: a file is downloaded, and text is logged.
 import { getFileName } from '../../utils/paths';
 import { logDeviceEvent } from './deviceStore';
 import { readBlob } from './files';
@@ -9,4 +9,6 @@ export const sharing = {
     Object.assign(document.createElement('a'), { href, download: getFileName(uri) }).click();
     logDeviceEvent('share', getFileName(uri));
   },
+
+  shareText: async (message) => logDeviceEvent('share', message),
 };

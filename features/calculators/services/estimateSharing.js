@@ -1,11 +1,6 @@
-// A calculator's result as a text file for the share sheet.
-import { createExportUri } from '../../../services/exportFiles';
-import { buildFileName } from '../../../utils/paths';
+// A calculator's result as a message for the share sheet.
 import { describeInputs, describeResult } from './calculatorValues';
 import { formatFigure, formatStep } from './definitions/figures';
-
-// Without it, some text viewers do not read ₹ and m³ as UTF-8.
-const BYTE_ORDER_MARK = '\uFEFF';
 
 /** @param estimate `{ name, inputs, outputs, units }`. */
 export function formatEstimateText(calculator, estimate) {
@@ -24,11 +19,6 @@ export function formatEstimateText(calculator, estimate) {
     .join('\n');
 }
 
-export async function shareEstimate(deps, calculator, estimate) {
-  const uri = createExportUri(deps, buildFileName(estimate.name, 'txt'));
-  await deps.files.writeBytes(
-    uri,
-    new TextEncoder().encode(BYTE_ORDER_MARK + formatEstimateText(calculator, estimate)),
-  );
-  await deps.sharing.shareFile(uri, { mimeType: 'text/plain' });
+export function shareEstimate(deps, calculator, estimate) {
+  return deps.sharing.shareText(formatEstimateText(calculator, estimate));
 }

@@ -10,7 +10,7 @@ import { addDraftAttachment, pickDraftImages, recoverDraftImages, removeDraftAtt
 import { useRecordForm } from './RecordFormContext';
 
 /**
- * Returns `{ addFromSource, appendAttachment, removeAttachment }` for the top-level field with the given name.
+ * Returns the functions that change the top-level attachment field with the given name.
  * @param imageOptions Further options of importImage, such as maxEdgePx.
  */
 export default function useDraftAttachments(name, imageOptions) {
@@ -25,37 +25,59 @@ export default function useDraftAttachments(name, imageOptions) {
     return flushDraft();
   }
 
+  /** Like appendAttachment, for a file that replaceAttachment then puts in the field. */
+  const storeAttachment = (columns) => addDraftAttachment(deps, route, name, columns);
+
   /** The `commit` argument of importImage, importPdf and importFile. */
   async function appendAttachment(columns) {
-    const attachment = await addDraftAttachment(deps, route, name, columns);
+    const attachment = await storeAttachment(columns);
     await setAttachments([...form.getValues(name), attachment]);
     return attachment;
   }
 
-  function importFiles(sources, importSource) {
+  function importFiles(sources, importSource, assertCapacity) {
     if (sources.length === 0) return [];
     return runLongTask({ title: 'Adding files', isCancellable: true }, (task) =>
       importPickedFiles(
         deps,
         sources,
-        (source) => importSource(deps, { ...source, ...imageOptions }, appendAttachment),
+        (source) => {
+          assertCapacity?.(form.getValues(name));
+          return importSource(deps, { ...source, ...imageOptions }, appendAttachment);
+        },
         task,
       ),
     );
   }
 
-  /** Takes `camera`, `gallery` or `pdf`, and resolves to the added attachments. */
-  async function addFromSource(source) {
+  /**
+   * Takes `camera`, `gallery` or `pdf`, and resolves to the added attachments.
+   * @param assertCapacity Receives the field's attachments before each file is added, and throws to refuse that file.
+   */
+  async function addFromSource(source, assertCapacity) {
     await flushDraft();
-    return source === 'pdf'
-      ? importFiles(await deps.documentPicker.pickDocuments({ mimeType: PDF_MIME_TYPE, isMultiple: true }), importPdf)
-      : importFiles(await pickDraftImages(deps, route, name, source), importImage);
+    const pickedFiles = await (source === 'pdf'
+      ? deps.documentPicker.pickDocuments({ mimeType: PDF_MIME_TYPE, isMultiple: true })
+      : pickDraftImages(deps, route, name, source));
+    return importFiles(pickedFiles, source === 'pdf' ? importPdf : importImage, assertCapacity);
   }
 
-  async function removeAttachment(attachmentId) {
-    await setAttachments(form.getValues(name).filter((attachment) => attachment.id !== attachmentId));
+  function moveAttachment(sourceIndex, targetIndex) {
+    const attachments = [...form.getValues(name)];
+    attachments.splice(targetIndex, 0, ...attachments.splice(sourceIndex, 1));
+    return setAttachments(attachments);
+  }
+
+  /** Removes an attachment and puts replacements, which are attachments of the draft, at its position. */
+  async function replaceAttachment(attachmentId, replacements) {
+    const otherAttachments = form.getValues(name).filter(({ id }) => !replacements.some((added) => added.id === id));
+    await setAttachments(
+      otherAttachments.flatMap((attachment) => (attachment.id === attachmentId ? replacements : [attachment])),
+    );
     await removeDraftAttachment(deps, attachmentId);
   }
+
+  const removeAttachment = (attachmentId) => replaceAttachment(attachmentId, []);
 
   const recoverImages = useEffectEvent(async () =>
     importFiles(await recoverDraftImages(deps, route, name), importImage),
@@ -64,5 +86,5 @@ export default function useDraftAttachments(name, imageOptions) {
     recoverImages().catch(reportError);
   }, []);
 
-  return { addFromSource, appendAttachment, removeAttachment };
+  return { addFromSource, storeAttachment, appendAttachment, moveAttachment, replaceAttachment, removeAttachment };
 }

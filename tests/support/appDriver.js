@@ -1,8 +1,22 @@
 // Drives the app in a Playwright page: through its controls, and through `window.plinthbook` for set-up.
 
 const DEFAULT_TIME = '2027-01-07T11:00:00+05:30';
+const POINTS_PER_INCH = 72;
+
+/** Resolves to the PDF of html as base64. width and height are in points. */
+async function printHtml(context, html, { width, height }) {
+  const printPage = await context.newPage();
+  try {
+    await printPage.setContent(html);
+    const pdf = await printPage.pdf({ width: `${width / POINTS_PER_INCH}in`, height: `${height / POINTS_PER_INCH}in` });
+    return pdf.toString('base64');
+  } finally {
+    await printPage.close();
+  }
+}
 
 exports.createAppDriver = function createAppDriver(page) {
+  let printBinding;
   const callAutomation = (methodName, ...parameters) =>
     page.evaluate(([methodName, parameters]) => window.plinthbook[methodName](...parameters), [methodName, parameters]);
 
@@ -14,6 +28,10 @@ exports.createAppDriver = function createAppDriver(page) {
   return {
     /** Opens the app with the simulated clock at currentTime. */
     async open(currentTime = DEFAULT_TIME) {
+      printBinding ??= page.exposeBinding('printWithChromium', ({ context }, html, paperSize) =>
+        printHtml(context, html, paperSize),
+      );
+      await printBinding;
       await page.addInitScript((timeMs) => {
         if (window !== window.top) return;
         localStorage.simulatedDevice ??= JSON.stringify({ clockOffsetMs: timeMs - Date.now() });

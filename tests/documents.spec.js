@@ -152,10 +152,15 @@ test('renames, shares and deletes a document of a completed house', async ({ app
   await expect(app.content).toContainText('No documents yet');
 });
 
-test('opens a PDF bill in the same viewer, and removes it from there', async ({ app }) => {
+test('opens a PDF bill in the same viewer, and removes it from there', async ({ app, page }) => {
+  const { buffer, mimeType } = await createPdfFile('Invoice.pdf', ['40 bags of cement']);
+  const bill = { id: 'bill', mimeType, path: 'bill.pdf', byteCount: buffer.length };
+  await page.evaluate(
+    ([uri, bytes]) => window.plinthbook.adapters.files.writeBytes(uri, new Uint8Array(bytes)),
+    [await app.callService('getMediaUri', bill.path), [...buffer]],
+  );
+  await app.callService('addDraftAttachment', { name: 'ExpenseForm', params: { houseId } }, 'attachments', bill);
   await app.navigate('ExpenseForm', { houseId });
-  await app.pressButton(/^Add bill/);
-  await app.chooseFiles('Choose a PDF', await createPdfFile('Invoice.pdf', ['40 bags of cement']));
   await app.pressButton(/^Bill.* 1$/);
   await expect(getViewerFrame(app).getByText('40 bags of cement')).toBeVisible();
   await app.pressButton('Remove');

@@ -23,6 +23,8 @@ async function layOutPages(html, widthPx, heightPx) {
       const { breakBefore, breakAfter } = getComputedStyle(element);
       if (breakBefore === 'page') element.style.breakBefore = 'column';
       if (breakAfter === 'page') element.style.breakAfter = 'column';
+      // Chromium repeats a table header only if it is unbreakable, which is the default in print alone.
+      if (element.matches('thead')) element.style.breakInside = 'avoid';
     }
     const markup = new XMLSerializer().serializeToString(documentElement);
     return { markup, pageCount: Math.round(body.scrollWidth / widthPx) };

@@ -82,11 +82,11 @@ async function extractDocument(deps, session, { id: documentId, extractedPageCou
 }
 
 /**
- * Extracts every pending document. One that pdf.js cannot read is tried once more in a new session, and is then Failed.
+ * Extracts every pending document. A failure starts a new session; a second one at the same page makes it Failed.
  * @param runPdfTask Runs its callback with a new result of createPdfSession. It is not called if nothing is pending.
  */
 export async function extractPendingDocuments(deps, runPdfTask) {
-  const retriedIds = new Set();
+  const failedPositions = new Set();
   let pendingDocument = await findPendingDocument(deps);
   while (pendingDocument) {
     try {
@@ -98,8 +98,9 @@ export async function extractPendingDocuments(deps, runPdfTask) {
       });
     } catch (error) {
       if (!(error instanceof PdfReadError)) throw error;
-      if (retriedIds.has(pendingDocument.id)) await finishExtraction(deps, pendingDocument.id, 'Failed');
-      retriedIds.add(pendingDocument.id);
+      const position = `${pendingDocument.id}:${pendingDocument.extractedPageCount}`;
+      if (failedPositions.has(position)) await finishExtraction(deps, pendingDocument.id, 'Failed');
+      failedPositions.add(position);
       pendingDocument = await findPendingDocument(deps);
     }
   }

@@ -1,7 +1,10 @@
 // Calendar dates. A date is a local `YYYY-MM-DD` string and never passes through UTC.
 import dayjs from 'dayjs';
+import { formatCount } from './numbers';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const DAYS_PER_MONTH = 365 / 12;
+const MAX_SPAN_IN_DAYS = 60;
 
 export const MONTH_NAMES =
   'January February March April May June July August September October November December'.split(' ');
@@ -42,6 +45,20 @@ export function countDaysBetween(startDate, endDate) {
   return Math.round(dayjs(endDate).diff(startDate, 'day', true));
 }
 
+/** Returns the largest monthCount for which addCalendarMonths(startDate, monthCount) is not after endDate. */
+export function countMonthsBetween(startDate, endDate) {
+  const getMonthIndex = (date) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+  const monthCount = getMonthIndex(endDate) - getMonthIndex(startDate);
+  return addCalendarMonths(startDate, monthCount) > endDate ? monthCount - 1 : monthCount;
+}
+
+/** Returns the last day of the period of monthCount months that begins on startDate. */
+export function getPeriodEnd(startDate, monthCount) {
+  const nextStartDate = addCalendarMonths(startDate, monthCount);
+  const isClamped = nextStartDate.slice(8) !== startDate.slice(8);
+  return isClamped ? nextStartDate : addCalendarDays(nextStartDate, -1);
+}
+
 /** Returns `{ startDate, endDate }` of the month that contains date. */
 export function getMonthRange(date) {
   return { startDate: `${date.slice(0, 7)}-01`, endDate: dayjs(date).endOf('month').format(DATE_FORMAT) };
@@ -71,4 +88,24 @@ export function formatDate(date) {
 /** Formats date for a list heading: `Today, 7 Jan 2027`. */
 export function formatDateHeading(date, today) {
   return date === today ? `Today, ${formatDate(date)}` : formatDate(date);
+}
+
+/** Formats whole months as `Dec 2026` or `Nov to Dec 2026`, and any other period as `5 Nov to 4 Dec 2026`. */
+export function formatPeriod(startDate, endDate) {
+  const isWholeMonths = startDate.endsWith('-01') && endDate === getMonthRange(endDate).endDate;
+  const [startText, endText] = [startDate, endDate].map(isWholeMonths ? formatMonth : formatDate);
+  if (startText === endText) return endText;
+  return `${startText.replace(` ${endDate.slice(0, 4)}`, '')} to ${endText}`;
+}
+
+/** Formats monthCount as `18 months` or, if it is whole years, as `2 years`. */
+export function formatMonthCount(monthCount) {
+  return monthCount % 12 === 0 ? formatCount(monthCount / 12, 'year') : formatCount(monthCount, 'month');
+}
+
+/** Formats a non-negative dayCount, rounded down, as `50 days`, `8 months` or `4 years`. */
+export function formatDaySpan(dayCount) {
+  if (dayCount <= MAX_SPAN_IN_DAYS) return formatCount(dayCount, 'day');
+  const monthCount = Math.floor(dayCount / DAYS_PER_MONTH);
+  return formatMonthCount(monthCount < 24 ? monthCount : monthCount - (monthCount % 12));
 }

@@ -8,7 +8,7 @@ import Touchable from './Touchable';
 
 /**
  * @param props.leading An element that replaces the icon.
- * @param props.titleAccessory An element after the title, such as a Badge.
+ * @param props.titleAccessory An element after the title, such as a Badge. subtitleAccessory precedes the subtitle.
  * @param props.trailing An element at the right, inside the pressable area.
  * @param props.actions Buttons at the right, outside the pressable area.
  */
@@ -20,6 +20,7 @@ export default function ListRow({
   titleAccessory,
   subtitle,
   subtitleTone = 'muted',
+  subtitleAccessory,
   value,
   valueTone,
   detail,
@@ -45,9 +46,12 @@ export default function ListRow({
             {titleAccessory}
           </View>
           {Boolean(subtitle) && (
-            <AppText variant="caption" tone={subtitleTone} numberOfLines={2}>
-              {subtitle}
-            </AppText>
+            <View style={subtitleAccessory && styles.subtitleRow}>
+              {subtitleAccessory}
+              <AppText variant="caption" tone={subtitleTone} numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            </View>
           )}
         </View>
         {Boolean(value || detail) && (
@@ -86,6 +90,13 @@ const styles = StyleSheet.create({
   beforeActions: { paddingRight: SPACING.md },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  subtitleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingTop: SPACING.xxs,
+  },
   title: { flexShrink: 1 },
   values: { maxWidth: '60%' },
   actions: { flexDirection: 'row', gap: SPACING.sm, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },

@@ -15,6 +15,7 @@ const CONTENT_POSITION = { disabled: true };
  * Other props go to Screen.
  * @param props.rows Defaults to query.data.
  * @param props.getSection Returns `{ title, detail, titleTone }` for a row. Adjacent rows with one title share a card.
+ * @param props.renderSection Replaces the default heading of a section. itemStyle styles a row with its heading.
  * @param props.toolbar An element that stays above the list; header scrolls with it.
  * @param props.emptyState Props of EmptyState.
  * @param props.onAdd Shows the footer button addLabel.
@@ -25,6 +26,8 @@ export default function RecordList({
   renderRow,
   getRowKey = (row) => row.id,
   getSection,
+  renderSection = (section) => <Section {...section} style={styles.section} />,
+  itemStyle,
   toolbar,
   header,
   listFooter,
@@ -38,8 +41,8 @@ export default function RecordList({
     const isInSection = (otherRow) => otherRow !== undefined && getSection?.(otherRow).title === section?.title;
     const isFirst = !isInSection(rows[index - 1]);
     return (
-      <View>
-        {isFirst && section && <Section {...section} style={styles.section} />}
+      <View style={itemStyle}>
+        {isFirst && section && renderSection(section)}
         <View style={[styles.row, isFirst && styles.firstRow, !isInSection(rows[index + 1]) && styles.lastRow]}>
           {renderRow(row, index)}
         </View>

@@ -1,9 +1,8 @@
 // A list of photos and, with isPdfAllowed, PDFs.
-import { StyleSheet, View } from 'react-native';
-import { COLORS, RADIUS, SIZES, SPACING } from '../../constants/theme';
-import AppText from '../common/AppText';
+import { StyleSheet } from 'react-native';
+import { COLORS, RADIUS, SIZES } from '../../constants/theme';
+import AttachmentRow from '../common/AttachmentRow';
 import IconButton from '../common/IconButton';
-import AttachmentTile from '../media/AttachmentTile';
 import { pickMediaSource } from '../media/mediaSources';
 import { viewAttachment } from '../media/viewAttachment';
 import { confirmDeletion } from '../overlays/dialogs';
@@ -38,44 +37,28 @@ export default function AttachmentField({ name, label, itemLabel, isPdfAllowed }
   if (isReadOnly && attachments.length === 0) return null;
   return (
     <FieldFrame name={name} errorMessage={errorMessage}>
-      <View style={styles.wrappingRow}>
-        <View style={styles.labels}>
-          <AppText variant="label" tone="secondary">
-            {label}
-          </AppText>
-          {!isReadOnly && (
-            <AppText variant="caption" tone="muted">
-              {isPdfAllowed ? 'Photo or PDF' : 'Camera or gallery'}
-            </AppText>
-          )}
-        </View>
-        <View style={styles.wrappingRow}>
-          {attachments.map((attachment, index) => (
-            <AttachmentTile
-              key={attachment.id}
-              attachment={attachment}
-              label={`${itemLabel} ${index + 1}`}
-              onPress={() => openAttachment(attachment)}
-            />
-          ))}
-          {!isReadOnly && (
-            <IconButton
-              icon="camera-outline"
-              label={addLabel}
-              tone="accent"
-              onPress={addAttachments}
-              style={styles.add}
-            />
-          )}
-        </View>
-      </View>
+      <AttachmentRow
+        label={label}
+        hint={!isReadOnly && (isPdfAllowed ? 'Photo or PDF' : 'Camera or gallery')}
+        itemLabel={itemLabel}
+        attachments={attachments}
+        onOpen={openAttachment}
+      >
+        {!isReadOnly && (
+          <IconButton
+            icon="camera-outline"
+            label={addLabel}
+            tone="accent"
+            onPress={addAttachments}
+            style={styles.add}
+          />
+        )}
+      </AttachmentRow>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  wrappingRow: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  labels: { flexGrow: 1 },
   add: {
     width: SIZES.thumbnail,
     height: SIZES.thumbnail,

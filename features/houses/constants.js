@@ -11,3 +11,5 @@ export const PLOT_AREA_UNITS = [
   { key: 'Cent', label: 'cents', sqftPerUnit: 435.6 },
   { key: 'Ground', label: 'grounds', sqftPerUnit: 2400 },
 ];
+
+export const COMING_UP_DAY_COUNT = 30;

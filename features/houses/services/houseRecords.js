@@ -2,8 +2,23 @@
 import { listAttachments, saveAttachments } from '../../../services/attachments/attachments';
 import { deleteRecord, getRecord, insertRecord, updateRecord } from '../../../services/database/records';
 import { readSnapshot, runTransaction } from '../../../services/database/transactions';
+import { AppError } from '../../../utils/errors';
 import { buildSearchText } from '../../../utils/text';
 import { parseFields } from '../../../utils/validation';
+
+/**
+ * Resolves to the row of table that values[fieldName] refers to, or to null if that field is null.
+ * @throws {AppError} If the row does not belong to values.houseId.
+ */
+export async function getReferencedRecord(deps, table, values, fieldName) {
+  if (values[fieldName] === null) return null;
+  const row = await getRecord(deps, table, values[fieldName]);
+  if (row.houseId === values.houseId) return row;
+  throw new AppError(`${fieldName} ${row.id} belongs to house ${row.houseId}, not to ${values.houseId}`, {
+    field: fieldName,
+    userMessage: 'That belongs to another house.',
+  });
+}
 
 /**
  * Returns `{ schema, getDefaults, getFormValues, create, update, remove }` for a table with `id` and `houseId`.
@@ -14,6 +29,8 @@ import { parseFields } from '../../../utils/validation';
  * @param definition.attachments `{ ownerColumn, roles }`, where roles maps each attachment field to its role.
  * @param definition.toColumns Takes deps, the values and the stored row (null on create) inside the transaction, and
  *   returns the columns. It may reject to refuse the write.
+ * @param definition.toFormValues Takes deps and the stored row, and returns the values that differ from its columns.
+ * @param definition.writeRelatedRows Takes deps, the written row and the values, inside the same transaction.
  */
 export function defineHouseRecord(definition) {
   const { table, schema, assertWritable, searchFields, attachments, toColumns = (deps, values) => values } = definition;
@@ -25,7 +42,8 @@ export function defineHouseRecord(definition) {
 
   function getFormValues(deps, id) {
     return readSnapshot(deps, async (deps) => {
-      const values = await getRecord(deps, table, id);
+      const row = await getRecord(deps, table, id);
+      const values = { ...row, ...(await definition.toFormValues?.(deps, row)) };
       for (const [fieldName, role] of attachmentRoles) {
         values[fieldName] = await listAttachments(deps, { [attachments.ownerColumn]: id }, role);
       }
@@ -45,6 +63,7 @@ export function defineHouseRecord(definition) {
     for (const [fieldName, role] of attachmentRoles) {
       await saveAttachments(deps, { [attachments.ownerColumn]: row.id }, values[fieldName], role);
     }
+    await definition.writeRelatedRows?.(deps, row, values);
     return row;
   }
 

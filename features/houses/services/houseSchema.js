@@ -1,7 +1,7 @@
 // Validation of a house.
 import { z } from 'zod';
 import { MAX_AREA_SQFT } from '../../../constants/limits';
-import { formatDate } from '../../../utils/dates';
+import { buildDateOrderCheck } from '../../../utils/dateOrder';
 import {
   buildMoneySchema,
   buildNameSchema,
@@ -13,6 +13,7 @@ import {
 import { HOUSE_STATUSES, PLOT_AREA_UNITS } from '../constants';
 
 const areaSchema = buildNumberSchema({ max: MAX_AREA_SQFT, isZeroAllowed: true }).nullable();
+const checkHandoverDate = buildDateOrderCheck('startDate', 'handoverDate', 'Handover cannot be before the start date');
 
 export const houseSchema = z
   .object({
@@ -26,9 +27,6 @@ export const houseSchema = z
     status: buildOptionSchema(HOUSE_STATUSES, 'Choose a status'),
     handoverDate: dateSchema.nullable(),
   })
-  .superRefine(({ status, startDate, handoverDate }, context) => {
-    if (status === 'Completed' && startDate && handoverDate && handoverDate < startDate) {
-      const message = `Handover cannot be before the start date, ${formatDate(startDate)}`;
-      context.addIssue({ code: 'custom', path: ['handoverDate'], message });
-    }
+  .superRefine((house, context) => {
+    if (house.status === 'Completed') checkHandoverDate(house, context);
   });

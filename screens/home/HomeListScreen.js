@@ -5,12 +5,12 @@ import QueryStatus from '../../components/common/QueryStatus';
 import Screen from '../../components/common/Screen';
 import { ROUTES } from '../../constants/routes';
 import BackupPrompt from '../../features/backup/components/BackupPrompt';
-import HouseCard from '../../features/houses/components/HouseCard';
-import { listHouses } from '../../features/houses/services/houseService';
 import useLiveQuery from '../../hooks/useLiveQuery';
+import HomeCard from './HomeCard';
+import { listHomeSummaries } from './homeQueries';
 
 export default function HomeListScreen({ navigation }) {
-  const query = useLiveQuery(listHouses, { isCompleted: true });
+  const query = useLiveQuery(listHomeSummaries);
   const addHome = () => navigation.navigate(ROUTES.houseForm, { initialValues: { status: 'Completed' } });
 
   return (
@@ -26,11 +26,11 @@ export default function HomeListScreen({ navigation }) {
           <Button icon="add" label="Add an existing home" onPress={addHome} />
         </EmptyState>
       )}
-      {query.data?.map((house) => (
-        <HouseCard
-          key={house.id}
-          house={house}
-          onPress={() => navigation.navigate(ROUTES.homeDashboard, { houseId: house.id })}
+      {query.data?.map((summary) => (
+        <HomeCard
+          key={summary.house.id}
+          {...summary}
+          onPress={() => navigation.navigate(ROUTES.homeDashboard, { houseId: summary.house.id })}
         />
       ))}
       {query.data?.length > 0 && (

@@ -1,0 +1,29 @@
+// Reads and writes parking slots.
+import sql from 'sql-template-tag';
+import { z } from 'zod';
+import { buildNameSchema, buildOptionSchema, idSchema, shortTextSchema } from '../../../utils/validation';
+import { buildHomeSource } from '../../houses/services/homeScope';
+import { assertHouseCompleted } from '../../houses/services/houseGuards';
+import { defineHouseRecord } from '../../houses/services/houseRecords';
+import { VEHICLE_TYPES } from '../constants';
+
+export const parkingSlotRecord = defineHouseRecord({
+  table: 'parkingSlots',
+  schema: z.object({
+    houseId: idSchema,
+    label: buildNameSchema('Give the slot a name or a number'),
+    vehicleNo: shortTextSchema,
+    vehicleType: buildOptionSchema(VEHICLE_TYPES, 'Choose a vehicle type'),
+  }),
+  getDefaults: () => ({ label: '', vehicleNo: '', vehicleType: 'Car' }),
+  assertWritable: assertHouseCompleted,
+  toColumns: (deps, slot) => ({ ...slot, vehicleNo: slot.vehicleNo.toUpperCase() }),
+});
+
+export const createParkingSlot = parkingSlotRecord.create;
+
+/** Lists the slots of the house, oldest first. */
+export function listParkingSlots(deps, houseId) {
+  return deps.database.getAll(sql`
+    SELECT parkingSlots.* FROM ${buildHomeSource('parkingSlots', houseId)} ORDER BY parkingSlots.id`);
+}

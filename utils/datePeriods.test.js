@@ -1,4 +1,12 @@
-import { countMonthsBetween, formatPeriod, getPeriodEnd } from './dates';
+import dayjs from 'dayjs';
+import { addCalendarMonths, countMonthsBetween, formatPeriod, getPeriodEnd } from './dates';
+
+it.each(['1900-01-31', '2000-02-29', '2027-12-30', '2100-03-01'])('adds months to %s as dayjs does', (date) => {
+  const monthCounts = Array.from({ length: 241 }, (_, index) => index - 120);
+  expect(monthCounts.map((monthCount) => addCalendarMonths(date, monthCount))).toEqual(
+    monthCounts.map((monthCount) => dayjs(date).add(monthCount, 'month').format('YYYY-MM-DD')),
+  );
+});
 
 it.each([
   ['2027-01-31', '2027-02-27', 0],

@@ -19,10 +19,19 @@ export function getToday(deps) {
   return toCalendarDate(deps.clock.getCurrentTime());
 }
 
+/** @param month 1 to 12. */
+function countMonthDays(year, month) {
+  return new Date(Date.UTC(year, month, 0)).getUTCDate();
+}
+
+/** Returns the number of months from January of year 0 to the month of date. */
+function getMonthIndex(date) {
+  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+}
+
 /** Returns the date for year, month (1 to 12) and day, or null if the calendar has no such day. */
 export function buildCalendarDate(year, month, day) {
-  const dayCount = new Date(year, month, 0).getDate();
-  if (!(month >= 1 && month <= 12 && day >= 1 && day <= dayCount)) return null;
+  if (!(month >= 1 && month <= 12 && day >= 1 && day <= countMonthDays(year, month))) return null;
   return `${String(year).padStart(4, '0')}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 }
 
@@ -35,9 +44,15 @@ export function addCalendarDays(date, dayCount) {
   return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
 }
 
-/** Adds monthCount months to date, clamped to the last day of the resulting month. */
+/**
+ * Adds monthCount months to date, clamped to the last day of the resulting month. Planning repeated bills calls it
+ * thousands of times, so it avoids the parsing and formatting of dayjs.
+ */
 export function addCalendarMonths(date, monthCount) {
-  return dayjs(date).add(monthCount, 'month').format(DATE_FORMAT);
+  const monthIndex = getMonthIndex(date) + monthCount;
+  const year = Math.floor(monthIndex / 12);
+  const month = (monthIndex % 12) + 1;
+  return buildCalendarDate(year, month, Math.min(Number(date.slice(8, 10)) || 1, countMonthDays(year, month)));
 }
 
 /** Returns the number of days from startDate to endDate; negative if endDate is earlier. */
@@ -47,7 +62,6 @@ export function countDaysBetween(startDate, endDate) {
 
 /** Returns the largest monthCount for which addCalendarMonths(startDate, monthCount) is not after endDate. */
 export function countMonthsBetween(startDate, endDate) {
-  const getMonthIndex = (date) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
   const monthCount = getMonthIndex(endDate) - getMonthIndex(startDate);
   return addCalendarMonths(startDate, monthCount) > endDate ? monthCount - 1 : monthCount;
 }

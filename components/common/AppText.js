@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   numeric: { fontVariant: ['tabular-nums'] },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, minWidth: 0 },
 });

@@ -8,6 +8,7 @@ import Touchable from './Touchable';
 
 /**
  * @param props.leading An element that replaces the icon.
+ * @param props.titleLineCount The maximum number of lines of the title; 0 for no limit.
  * @param props.titleAccessory An element after the title, such as a Badge. subtitleAccessory precedes the subtitle.
  * @param props.trailing An element at the right, inside the pressable area.
  * @param props.actions Buttons at the right, outside the pressable area.
@@ -17,6 +18,7 @@ export default function ListRow({
   leading,
   title,
   titleTone,
+  titleLineCount = 2,
   titleAccessory,
   subtitle,
   subtitleTone = 'muted',
@@ -40,7 +42,7 @@ export default function ListRow({
         {leading ?? (icon && <IconBox name={icon} />)}
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <AppText variant="strong" tone={titleTone} numberOfLines={2} style={styles.title}>
+            <AppText variant="strong" tone={titleTone} numberOfLines={titleLineCount} style={styles.title}>
               {title}
             </AppText>
             {titleAccessory}

@@ -17,6 +17,7 @@ const CONTENT_POSITION = { disabled: true };
  * @param props.getSection Returns `{ title, detail, titleTone }` for a row. Adjacent rows with one title share a card.
  * @param props.renderSection Replaces the default heading of a section. itemStyle styles a row with its heading.
  * @param props.toolbar An element that stays above the list; header scrolls with it.
+ * @param props.headerQueries The live queries of header. The rows wait for them, so that no row moves under a tap.
  * @param props.emptyState Props of EmptyState.
  * @param props.onAdd Shows the footer button addLabel.
  */
@@ -30,12 +31,15 @@ export default function RecordList({
   itemStyle,
   toolbar,
   header,
+  headerQueries = [],
   listFooter,
   emptyState,
   addLabel,
   onAdd,
   ...screenProps
 }) {
+  const pendingQuery = headerQueries.find((headerQuery) => headerQuery.data === undefined);
+
   function renderItem({ item: row, index }) {
     const section = getSection?.(row);
     const isInSection = (otherRow) => otherRow !== undefined && getSection?.(otherRow).title === section?.title;
@@ -57,7 +61,7 @@ export default function RecordList({
       {...screenProps}
     >
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-      {rows ? (
+      {rows && !pendingQuery ? (
         <FlashList
           data={rows}
           renderItem={renderItem}
@@ -73,7 +77,7 @@ export default function RecordList({
           ListEmptyComponent={<EmptyState {...emptyState} />}
         />
       ) : (
-        <QueryStatus query={query} />
+        <QueryStatus query={pendingQuery ?? query} />
       )}
     </Screen>
   );

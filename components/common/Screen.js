@@ -1,5 +1,6 @@
 // The frame of every screen: header, content, and a footer that stays above the keyboard and the home bar.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,10 +12,16 @@ import ScreenHeader from './ScreenHeader';
  * @param props.isScrollable False for content that scrolls by itself, such as a list; it then gets no padding.
  */
 export default function Screen({ footer, isScrollable = true, scrollRef, contentRef, children, ...headerProps }) {
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
+    <KeyboardAvoidingView
+      inert={!isFocused}
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       <ScreenHeader {...headerProps} />
       <View role="main" style={styles.fill}>
         {isScrollable ? (

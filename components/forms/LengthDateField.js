@@ -27,7 +27,7 @@ export default function LengthDateField({
   const form = useFormContext();
   const today = useToday();
   const startDate = useWatch({ name: startName });
-  const { value, setValue, isReadOnly } = useFormField(props.name, props.onChange);
+  const { value, setValue, errorMessage, isReadOnly } = useFormField(props.name, props.onChange);
   const previousStartDate = useRef(startDate);
 
   const findMonthCount = (fromDate) =>
@@ -38,6 +38,7 @@ export default function LengthDateField({
     const monthCount = startDate !== previousStartDate.current && findMonthCount(previousStartDate.current);
     previousStartDate.current = startDate;
     if (monthCount && startDate) setValue(getDate(startDate, monthCount));
+    else if (errorMessage) form.trigger(props.name);
   });
   useEffect(() => followStartDate(), [startDate]);
 

@@ -1,5 +1,4 @@
 // The dashboard of the completed house route.params.houseId.
-import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import ListRow from '../../components/common/ListRow';
 import QueryStatus from '../../components/common/QueryStatus';
@@ -16,7 +15,7 @@ import { useSummaryFormatter } from '../../hooks/usePreferences';
 import { joinDetails } from '../../utils/text';
 import ComingUpRow from './ComingUpRow';
 import { HOME_TILES } from './homeLinks';
-import { getHomeSummary } from './homeQueries';
+import { DASHBOARD_ITEM_COUNT, getHomeSummary } from './homeQueries';
 
 function describeConstruction({ spentPaise, costPerSqftPaise }, formatSummary) {
   if (spentPaise === 0) return 'No building costs were recorded';
@@ -40,7 +39,7 @@ export default function HomeDashboardScreen({ navigation, route }) {
     );
   }
 
-  const { house, runningCost, comingUp, hasMoreComingUp, budget } = query.data;
+  const { house, runningCost, comingUp, budget } = query.data;
   return (
     <Screen
       title={house.name}
@@ -60,6 +59,8 @@ export default function HomeDashboardScreen({ navigation, route }) {
         title="Coming up"
         detail={`Next ${COMING_UP_DAY_COUNT} days`}
         items={comingUp}
+        maxCount={DASHBOARD_ITEM_COUNT}
+        isAlwaysLinked
         ItemRow={ComingUpRow}
       >
         {comingUp.length === 0 && (
@@ -69,12 +70,6 @@ export default function HomeDashboardScreen({ navigation, route }) {
             subtitle="Services, AMCs, bills and warranties appear here in time."
           />
         )}
-        <Button
-          variant="link"
-          isCompact
-          label={hasMoreComingUp ? 'More is due. See all' : 'See the year ahead'}
-          onPress={() => openRoute(ROUTES.comingUp)}
-        />
       </UpcomingSection>
       <TileGrid
         tiles={HOME_TILES.map((tile) => ({ ...tile, onPress: () => openRoute(tile.routeName, tile.params) }))}

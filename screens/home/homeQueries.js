@@ -13,7 +13,7 @@ import { readSnapshot } from '../../services/database/transactions';
 import { addCalendarDays, addCalendarMonths, countMonthsBetween, getToday } from '../../utils/dates';
 import { roundToRupee, scalePaise } from '../../utils/money';
 
-const DASHBOARD_ITEM_COUNT = 5;
+export const DASHBOARD_ITEM_COUNT = 5;
 const RUNNING_COST_MONTH_COUNT = 12;
 
 // The sources of "Coming up". homeScope.js describes their items, and ComingUpRow draws each kind.
@@ -59,22 +59,20 @@ export async function getRunningCost(deps, houseId) {
   return { totalPaise, maintenancePaise, billPaise, monthlyPaise: roundToRupee(scalePaise(totalPaise, 1, monthCount)) };
 }
 
-/** Resolves to `{ house, runningCost, comingUp, hasMoreComingUp }`, with at most itemCount items in comingUp. */
-async function summarizeHome(deps, house, itemCount) {
+/** Resolves to `{ house, runningCost, comingUp }`, with at most limit items in comingUp. */
+async function summarizeHome(deps, house, limit) {
   const endDate = addCalendarDays(getToday(deps), COMING_UP_DAY_COUNT);
-  const items = await listComingUp(deps, { houseId: house.id, endDate, limit: itemCount + 1 });
   return {
     house,
     runningCost: await getRunningCost(deps, house.id),
-    comingUp: items.slice(0, itemCount),
-    hasMoreComingUp: items.length > itemCount,
+    comingUp: await listComingUp(deps, { houseId: house.id, endDate, limit }),
   };
 }
 
-/** Resolves to the summary of the house, with the budget summary of its construction. */
+/** Resolves to the house's summary and its construction budget. One extra item in comingUp shows that more are due. */
 export function getHomeSummary(deps, houseId) {
   return readSnapshot(deps, async (deps) => ({
-    ...(await summarizeHome(deps, await getHouse(deps, houseId), DASHBOARD_ITEM_COUNT)),
+    ...(await summarizeHome(deps, await getHouse(deps, houseId), DASHBOARD_ITEM_COUNT + 1)),
     budget: await getBudgetSummary(deps, houseId),
   }));
 }

@@ -52,14 +52,11 @@ it('lists what is overdue or due in 30 days, by date, for one house or for all',
     ['Amc', '2027-01-20', 'Lifts AMC'],
     ['Warranty', '2027-02-06', 'Fan warranty'],
   ]);
-  expect(summary.hasMoreComingUp).toBe(false);
   for (const item of summary.comingUp) {
     expect(item).toMatchObject({ houseId, houseName: 'Home', route: { params: { houseId } } });
   }
   expect(await listComingUp(deps, {})).toHaveLength(12);
-
-  await createRecord('bill');
-  expect((await getHomeSummary(deps, houseId)).hasMoreComingUp).toBe(true);
+  expect((await listComingUp(deps, { limit: 3 })).map((item) => item.kind)).toEqual(['Bill', 'Bill', 'Service']);
 });
 
 it('adds up services, AMCs and paid bills of the last 12 months, and none of them to construction', async () => {

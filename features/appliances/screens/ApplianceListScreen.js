@@ -23,10 +23,11 @@ const NO_APPLIANCES = {
 };
 const NO_MATCHES = { icon: 'search-outline', title: 'No appliance matches', message: 'Try fewer words.' };
 
-function WarrantyBadge({ endDate }) {
-  const remainingDayCount = countDaysBetween(useToday(), endDate);
+function WarrantyBadge({ appliance: { warrantyEnd, hasFurtherWarranty } }) {
+  const today = useToday();
+  if (!warrantyEnd || warrantyEnd < today) return hasFurtherWarranty && <Badge label="Extra warranty" />;
+  const remainingDayCount = countDaysBetween(today, warrantyEnd);
   const { key, tone } = findOption(WARRANTY_STATUSES, getWarrantyStatus(remainingDayCount));
-  if (key === 'Expired') return null;
   return <Badge tone={tone} label={key === 'Ok' ? 'In warranty' : describeRemainingDays(remainingDayCount)} />;
 }
 
@@ -57,7 +58,7 @@ export default function ApplianceListScreen({ navigation, route }) {
           icon={getApplianceIcon(appliance.name)}
           title={appliance.name}
           subtitle={joinDetails(appliance.brand, appliance.model)}
-          trailing={appliance.warrantyEnd && <WarrantyBadge endDate={appliance.warrantyEnd} />}
+          trailing={<WarrantyBadge appliance={appliance} />}
           onPress={() => navigation.navigate(ROUTES.applianceDetail, { houseId, applianceId: appliance.id })}
         />
       )}

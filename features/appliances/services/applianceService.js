@@ -71,7 +71,9 @@ export async function createAppliance(deps, fields) {
 export function listAppliances(deps, { houseId, query = '' }) {
   return deps.database.getAll(sql`
     SELECT appliances.id, houseId, appliances.name, brand, model, serial, purchaseDate, pricePaise,
-      (SELECT "end" FROM warranties WHERE applianceId = appliances.id AND isMain) AS warrantyEnd
+      (SELECT "end" FROM warranties WHERE applianceId = appliances.id AND isMain) AS warrantyEnd,
+      EXISTS (SELECT 1 FROM warranties WHERE applianceId = appliances.id AND NOT isMain AND "end" >= ${getToday(deps)})
+        AS hasFurtherWarranty
     FROM ${buildHomeSource('appliances', houseId)}
     WHERE ${buildSearchCondition(query, (word) => sql`instr(appliances.searchText, ${word})`)}
     ORDER BY appliances.name COLLATE NOCASE, appliances.id`);

@@ -1,18 +1,18 @@
 // An upcoming item, with how soon it is due and its main action.
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Badge from '../../../components/common/Badge';
 import Button from '../../../components/common/Button';
 import ListRow from '../../../components/common/ListRow';
 import { pickOption } from '../../../components/overlays/dialogs';
 import { SIZES, SPACING } from '../../../constants/theme';
+import useIsNarrow from '../../../hooks/useIsNarrow';
 import useToday from '../../../hooks/useToday';
 import { countDaysBetween, formatDate, formatDaySpan } from '../../../utils/dates';
 import { formatRupees } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 
 const URGENT_DAY_COUNT = 7;
-const MIN_WIDTH_WITH_ICON = 360;
 
 /** Returns the props of the Badge for an item that is due on date. */
 export function getDueBadge(date, today, pastLabel = 'Overdue') {
@@ -37,7 +37,7 @@ export function getUpcomingKey({ kind, id, date }) {
 export default function UpcomingRow({ item, dateLabel = 'Due', pastLabel, detail, action = { label: 'View' }, menu }) {
   const navigation = useNavigation();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const openRecord = () => navigation.navigate(item.route.name, item.route.params);
 
   async function openMenu() {
@@ -50,8 +50,9 @@ export default function UpcomingRow({ item, dateLabel = 'Due', pastLabel, detail
 
   return (
     <ListRow
-      icon={width / fontScale >= MIN_WIDTH_WITH_ICON && item.icon}
+      icon={!isNarrow && item.icon}
       title={joinDetails(item.title, item.amountPaise && formatRupees(item.amountPaise))}
+      titleLineCount={0}
       subtitleAccessory={<Badge {...getDueBadge(item.date, today, pastLabel)} />}
       subtitle={joinDetails(`${dateLabel} ${formatDate(item.date)}`, detail)}
       onPress={menu ? openMenu : openRecord}

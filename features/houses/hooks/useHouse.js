@@ -5,5 +5,5 @@ import { findHouse } from '../services/houseService';
 /** Returns `{ house, houseName, isCompleted }`. While loading, houseName is a space, which keeps a subtitle's height. */
 export default function useHouse(houseId) {
   const house = useLiveQuery(findHouse, houseId).data;
-  return { house, houseName: house === undefined ? ' ' : house?.name, isCompleted: house?.status === 'Completed' };
+  return { house, houseName: house === undefined ? '\u00A0' : house?.name, isCompleted: house?.status === 'Completed' };
 }

@@ -1,6 +1,5 @@
 // The services and repairs of a house by year, below its open next services. Other props go to RecordList.
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../../components/common/Button';
 import FilterBar from '../../../components/common/FilterBar';
 import RecordList from '../../../components/common/RecordList';
 import SearchBox from '../../../components/common/SearchBox';
@@ -41,7 +40,8 @@ export default function ServiceList({ houseId, toolbar, ...listProps }) {
   const isFiltered = Object.values(conditions).some(Boolean);
   const entryQuery = usePagedQuery(listMaintenanceEntries, { houseId, ...conditions });
   const yearTotals = useLiveQuery(listMaintenanceYearTotals, { houseId, ...conditions }).data;
-  const nextServices = useLiveQuery(listUpcomingServices, { houseId, limit: NEXT_SERVICE_COUNT + 1 }).data ?? [];
+  const nextServiceQuery = useLiveQuery(listUpcomingServices, { houseId, limit: NEXT_SERVICE_COUNT + 1 });
+  const nextServices = nextServiceQuery.data ?? [];
 
   function getSection({ date }) {
     const total = yearTotals?.find(({ year }) => date.startsWith(year));
@@ -53,6 +53,7 @@ export default function ServiceList({ houseId, toolbar, ...listProps }) {
       {...listProps}
       actions={[{ icon: 'search-outline', label: 'Search maintenance', onPress: toggleSearch }]}
       query={entryQuery}
+      headerQueries={[nextServiceQuery]}
       toolbar={
         <>
           {toolbar}
@@ -84,18 +85,10 @@ export default function ServiceList({ houseId, toolbar, ...listProps }) {
         nextServices.length > 0 && (
           <UpcomingSection
             title="Next services"
-            items={nextServices.slice(0, NEXT_SERVICE_COUNT)}
+            items={nextServices}
+            maxCount={NEXT_SERVICE_COUNT}
             ItemRow={NextServiceRow}
-          >
-            {nextServices.length > NEXT_SERVICE_COUNT && (
-              <Button
-                variant="link"
-                isCompact
-                label="See the year ahead"
-                onPress={() => navigation.navigate(ROUTES.comingUp, { houseId })}
-              />
-            )}
-          </UpcomingSection>
+          />
         )
       }
       getSection={getSection}

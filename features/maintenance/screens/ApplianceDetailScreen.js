@@ -28,7 +28,8 @@ export default function ApplianceDetailScreen({ navigation, route }) {
       title={summary?.appliance.name ?? 'Appliance'}
       subtitle={houseName}
       actions={[summary && { icon: 'create-outline', label: 'Edit appliance', onPress: editAppliance }]}
-      query={summary ? entryQuery : summaryQuery}
+      query={entryQuery}
+      headerQueries={[summaryQuery]}
       header={summary && <ApplianceOverview {...summary} />}
       getSection={() => ({ title: 'Service history' })}
       renderRow={(entry) => <MaintenanceRow entry={entry} />}

@@ -4,7 +4,7 @@ import AmcList from '../components/AmcList';
 import ServiceList from '../components/ServiceList';
 
 const LISTS = [
-  { key: 'Services', label: 'Services and repairs', List: ServiceList },
+  { key: 'Services', label: 'Services', List: ServiceList },
   { key: 'Amcs', label: 'AMCs', List: AmcList },
 ];
 

@@ -20,6 +20,8 @@ import BillChartCard from './BillChartCard';
 import ExpectedBillRow from './ExpectedBillRow';
 import UtilityBillRow from './UtilityBillRow';
 
+const EXPECTED_BILL_COUNT = 2;
+
 const NO_BILLS = {
   icon: 'flash-outline',
   title: 'No bills yet',
@@ -49,10 +51,11 @@ export default function BillList({ houseId, toolbar, ...listProps }) {
   const [filter, setFilter] = useState(NO_FILTER);
   const isFiltered = Object.values(filter).some(Boolean);
   const billQuery = usePagedQuery(listUtilityBills, { houseId, ...filter });
-  const chart = useLiveQuery(getBillChart, { houseId, ...filter }).data;
+  const chartQuery = useLiveQuery(getBillChart, { houseId, ...filter });
   const connections = useLiveQuery(listUtilityConnections, houseId).data ?? [];
-  const expectedBills = useLiveQuery(listExpectedBills, { houseId, ...filter, endDate }).data ?? [];
-  const hasChart = chart?.periods.length > 1;
+  const expectedBillQuery = useLiveQuery(listExpectedBills, { houseId, ...filter, endDate });
+  const expectedBills = expectedBillQuery.data ?? [];
+  const hasChart = chartQuery.data?.periods.length > 1;
 
   // A bill without its connection would leave the expected bill open, so the connection is asked for first.
   async function addBill() {
@@ -66,6 +69,7 @@ export default function BillList({ houseId, toolbar, ...listProps }) {
     <RecordList
       {...listProps}
       query={billQuery}
+      headerQueries={[chartQuery, expectedBillQuery]}
       toolbar={
         <>
           {toolbar}
@@ -87,11 +91,12 @@ export default function BillList({ houseId, toolbar, ...listProps }) {
       header={
         (hasChart || expectedBills.length > 0) && (
           <>
-            {hasChart && <BillChartCard {...chart} />}
+            {hasChart && <BillChartCard {...chartQuery.data} />}
             <UpcomingSection
               title="Expected"
               detail={`Next ${COMING_UP_DAY_COUNT} days`}
               items={expectedBills}
+              maxCount={EXPECTED_BILL_COUNT}
               ItemRow={ExpectedBillRow}
             />
           </>

@@ -27,7 +27,7 @@ export default function ConnectionFormScreen() {
       <ChoiceField name="type" label="Type" options={UTILITY_TYPES} hasIcons />
       <TextField name="label" label="Label" placeholder="Ground floor" />
       <TextField name="consumerNumber" label="Consumer number" autoCapitalize="characters" autoCorrect={false} />
-      <ChoiceField name="repeatMonthCount" label="A bill comes every" options={REPEAT_INTERVALS} />
+      <ChoiceField name="repeatMonthCount" label="Time between bills" options={REPEAT_INTERVALS} />
       <FirstDueDateField />
     </HouseRecordForm>
   );

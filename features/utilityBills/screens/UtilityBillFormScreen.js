@@ -42,7 +42,11 @@ function BillFields({ houseId, isNew }) {
   const [connectionId, type] = useWatch({ name: ['connectionId', 'type'] });
   const connections = useLiveQuery(listUtilityConnections, houseId).data ?? [];
   const [hasOwnDates, setHasOwnDates] = useState(!isNew);
-  const keepDates = () => setHasOwnDates(true);
+
+  function keepDates() {
+    setHasOwnDates(true);
+    if (form.getFieldState('periodEnd').invalid) form.trigger('periodEnd');
+  }
 
   // A connection proposes the dates of its next bill, unless the owner has set one.
   async function applyConnection(selectedId) {

@@ -19,7 +19,9 @@ function getLastCycleIndex({ firstDueDate, repeatMonthCount }, date) {
 /** Returns the index of the cycle that is due nearest to date. Real due dates vary by some days. */
 export function getNearestCycleIndex(connection, date) {
   const cycleIndex = getLastCycleIndex(connection, date);
-  const elapsedDayCount = countDaysBetween(getCycleDate(connection, cycleIndex), date);
+  const cycleDate = getCycleDate(connection, cycleIndex);
+  if (cycleDate === date) return cycleIndex;
+  const elapsedDayCount = countDaysBetween(cycleDate, date);
   const remainingDayCount = countDaysBetween(date, getCycleDate(connection, cycleIndex + 1));
   return elapsedDayCount <= remainingDayCount ? cycleIndex : cycleIndex + 1;
 }

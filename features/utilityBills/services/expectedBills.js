@@ -65,14 +65,15 @@ export function setBillSkipped(deps, { connectionId, expectedDate, isSkipped }) 
 }
 
 /**
- * Resolves to the fields of the bill of connectionId that is expected on expectedDate. Without expectedDate the next
- * expected date is only proposed, and the saved dueDate decides which cycle the bill belongs to.
+ * Resolves to the fields of the bill of connectionId that is expected on expectedDate. Without expectedDate it
+ * proposes the date expected within a month, or today, and the saved dueDate decides which cycle the bill closes.
  */
 export function getExpectedBillFields(deps, { connectionId, expectedDate = null }) {
   return readSnapshot(deps, async (deps) => {
     const { houseId, type, repeatMonthCount } = await getRecord(deps, 'utilityConnections', connectionId);
-    const dueDate =
-      expectedDate ?? (await listExpectedBills(deps, { houseId, connectionId }))[0]?.date ?? getToday(deps);
+    const today = getToday(deps);
+    const [nextBill] = await listExpectedBills(deps, { houseId, connectionId, endDate: addCalendarMonths(today, 1) });
+    const dueDate = expectedDate ?? nextBill?.date ?? today;
     const latestBill = await deps.database.getFirst(sql`
       SELECT periodStart, periodEnd, coalesce(expectedDate, dueDate) AS dueDate FROM utilityBills
       WHERE connectionId = ${connectionId} ORDER BY utilityBills.dueDate DESC LIMIT 1`);

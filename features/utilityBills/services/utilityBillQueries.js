@@ -56,7 +56,7 @@ export async function getBillChart(deps, filter) {
     SELECT substr(periodEnd, 1, 7) AS month, type, sum(amountPaise) AS amountPaise,
       sum(unitsThousandths) / 1000.0 AS units
     ${buildSource(filter)}
-    GROUP BY month, type ORDER BY month DESC LIMIT ${CHART_PERIOD_COUNT * UTILITY_TYPES.length}`);
+    GROUP BY month, type ORDER BY month DESC, type DESC LIMIT ${CHART_PERIOD_COUNT * UTILITY_TYPES.length}`);
   const months = [...groupBy(totals, (total) => total.month)].slice(0, CHART_PERIOD_COUNT).reverse();
   const meteredTotals = months.flatMap(([, monthTotals]) => monthTotals).filter((total) => total.units !== null);
   const unitsType = UTILITY_TYPES.find(({ key }) => meteredTotals.some((total) => total.type === key))?.key ?? null;

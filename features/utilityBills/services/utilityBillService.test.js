@@ -75,6 +75,14 @@ describe('expected bills', () => {
   });
 });
 
+it('proposes the current period again, and so a duplicate, while the next bill is over a month away', async () => {
+  const connectionId = await createConnection('2027-01-12', 2);
+  const bill = await createBill(await getExpectedBillFields(deps, { connectionId }));
+  expect(bill).toMatchObject({ dueDate: '2027-01-12', periodStart: '2026-11-01', periodEnd: '2026-12-31' });
+  const fields = await getExpectedBillFields(deps, { connectionId });
+  expect(await findDuplicateBill(deps, fields)).toMatchObject({ id: bill.id });
+});
+
 it('requires the first due date of a repeating connection only', async () => {
   await expect(createConnection(null)).rejects.toMatchObject({ field: 'firstDueDate' });
   await createConnection(null, null);

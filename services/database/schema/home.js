@@ -127,6 +127,7 @@ CREATE TABLE utilityBills (
 ) STRICT;
 CREATE INDEX utilityBills_listOrder ON utilityBills (houseId, (paidDate IS NULL AND amountPaise > 0), dueDate, id);
 CREATE INDEX utilityBills_paidDate ON utilityBills (houseId, paidDate, dueDate, amountPaise);
+CREATE INDEX utilityBills_month ON utilityBills (houseId, substr(periodEnd, 1, 7), type);
 CREATE INDEX utilityBills_connectionId ON utilityBills (connectionId, dueDate) WHERE connectionId IS NOT NULL;
 ${defineAttachmentOwner('utilityBillId', 'utilityBills')}
 

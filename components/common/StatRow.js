@@ -14,7 +14,7 @@ export default function StatRow({ stats, isOnNavy }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={index > 0 && index === visibleStats.length - 1 && styles.lastStat}
+          style={index > 0 && index === visibleStats.length - 1 ? styles.lastStat : styles.stat}
         >
           <Legend label={label} color={swatchColor} isOnNavy={isOnNavy} />
           <AppText variant="heading" tone={tone ?? (isOnNavy ? 'onNavy' : 'default')} isNumeric>
@@ -27,6 +27,8 @@ export default function StatRow({ stats, isOnNavy }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
-  lastStat: { alignItems: 'flex-end' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // The other stats take the free space, so the last one widens only when it wraps onto its own line.
+  stat: { flexGrow: 1000 },
+  lastStat: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -7,7 +7,7 @@ export default function SelectField({ options, ...props }) {
   return (
     <PickerField
       {...props}
-      formatValue={(key) => findOption(options, key)?.label}
+      formatValue={(key) => findOption(options, key)?.label ?? ' '}
       pickValue={(selectedKey) => pickOption({ title: props.inputLabel ?? props.label, options, selectedKey })}
     />
   );

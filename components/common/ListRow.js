@@ -8,7 +8,8 @@ import Touchable from './Touchable';
 
 /**
  * @param props.leading An element that replaces the icon.
- * @param props.titleAccessory An element after the title, such as a Badge.
+ * @param props.titleLineCount The maximum number of lines of the title; 0 for no limit.
+ * @param props.titleAccessory An element after the title, such as a Badge. subtitleAccessory precedes the subtitle.
  * @param props.trailing An element at the right, inside the pressable area.
  * @param props.actions Buttons at the right, outside the pressable area.
  */
@@ -17,9 +18,11 @@ export default function ListRow({
   leading,
   title,
   titleTone,
+  titleLineCount = 2,
   titleAccessory,
   subtitle,
   subtitleTone = 'muted',
+  subtitleAccessory,
   value,
   valueTone,
   detail,
@@ -39,15 +42,18 @@ export default function ListRow({
         {leading ?? (icon && <IconBox name={icon} />)}
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <AppText variant="strong" tone={titleTone} numberOfLines={2} style={styles.title}>
+            <AppText variant="strong" tone={titleTone} numberOfLines={titleLineCount} style={styles.title}>
               {title}
             </AppText>
             {titleAccessory}
           </View>
           {Boolean(subtitle) && (
-            <AppText variant="caption" tone={subtitleTone} numberOfLines={2}>
-              {subtitle}
-            </AppText>
+            <View style={subtitleAccessory && styles.subtitleRow}>
+              {subtitleAccessory}
+              <AppText variant="caption" tone={subtitleTone} numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            </View>
           )}
         </View>
         {Boolean(value || detail) && (
@@ -86,6 +92,13 @@ const styles = StyleSheet.create({
   beforeActions: { paddingRight: SPACING.md },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  subtitleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingTop: SPACING.xxs,
+  },
   title: { flexShrink: 1 },
   values: { maxWidth: '60%' },
   actions: { flexDirection: 'row', gap: SPACING.sm, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },

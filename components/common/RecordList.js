@@ -15,7 +15,9 @@ const CONTENT_POSITION = { disabled: true };
  * Other props go to Screen.
  * @param props.rows Defaults to query.data.
  * @param props.getSection Returns `{ title, detail, titleTone }` for a row. Adjacent rows with one title share a card.
+ * @param props.renderSection Replaces the default heading of a section. itemStyle styles a row with its heading.
  * @param props.toolbar An element that stays above the list; header scrolls with it.
+ * @param props.headerQueries The live queries of header. The rows wait for them, so that no row moves under a tap.
  * @param props.emptyState Props of EmptyState.
  * @param props.onAdd Shows the footer button addLabel.
  */
@@ -25,21 +27,26 @@ export default function RecordList({
   renderRow,
   getRowKey = (row) => row.id,
   getSection,
+  renderSection = (section) => <Section {...section} style={styles.section} />,
+  itemStyle,
   toolbar,
   header,
+  headerQueries = [],
   listFooter,
   emptyState,
   addLabel,
   onAdd,
   ...screenProps
 }) {
+  const pendingQuery = headerQueries.find((headerQuery) => headerQuery.data === undefined);
+
   function renderItem({ item: row, index }) {
     const section = getSection?.(row);
     const isInSection = (otherRow) => otherRow !== undefined && getSection?.(otherRow).title === section?.title;
     const isFirst = !isInSection(rows[index - 1]);
     return (
-      <View>
-        {isFirst && section && <Section {...section} style={styles.section} />}
+      <View style={itemStyle}>
+        {isFirst && section && renderSection(section)}
         <View style={[styles.row, isFirst && styles.firstRow, !isInSection(rows[index + 1]) && styles.lastRow]}>
           {renderRow(row, index)}
         </View>
@@ -54,7 +61,7 @@ export default function RecordList({
       {...screenProps}
     >
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-      {rows ? (
+      {rows && !pendingQuery ? (
         <FlashList
           data={rows}
           renderItem={renderItem}
@@ -70,7 +77,7 @@ export default function RecordList({
           ListEmptyComponent={<EmptyState {...emptyState} />}
         />
       ) : (
-        <QueryStatus query={query} />
+        <QueryStatus query={pendingQuery ?? query} />
       )}
     </Screen>
   );

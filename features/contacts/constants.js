@@ -1,4 +1,7 @@
-// The 20 contact kinds.
+// The 20 contact kinds, and the advice for a number that cannot be used.
+
+export const PHONE_NUMBER_ADVICE =
+  'Enter a 10-digit mobile number, like 98765 43210. For a number outside India, start with + and the country code.';
 
 export const CONTACT_KINDS = [
   { key: 'Architect', label: 'Architect', icon: 'compass-outline', synonyms: ['designer', 'planner'] },

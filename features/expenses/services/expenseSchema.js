@@ -43,26 +43,39 @@ function checkParts({ parts, amountPaise, isGstExtra }, context) {
   }
 }
 
-// amountPaise is the typed amount: the bill's total, or its price before tax if isGstExtra.
-// A bill with parts takes category and GST from each part.
-export const expenseSchema = z
-  .object({
-    houseId: idSchema,
-    amountPaise: buildMoneySchema({ isNegativeAllowed: true }),
-    category: categorySchema.nullable(),
-    mode: paymentModeSchema,
-    date: dateSchema,
-    contactId: idSchema.nullable(),
-    ...GST_SHAPE,
-    isGstExtra: z.boolean(),
-    isRefund: z.boolean(),
-    note: noteSchema,
-    parts: z.array(z.object({ category: categorySchema, amountPaise: buildMoneySchema(), ...GST_SHAPE })),
-    attachments: attachmentsSchema,
-  })
-  .refine((bill) => bill.category !== null || bill.parts?.length > 0, {
-    path: ['category'],
-    error: CATEGORY_REQUIRED_MESSAGE,
-    when: () => true,
-  })
-  .superRefine((bill, context) => (bill.parts.length > 0 ? checkParts(bill, context) : checkGst(bill, context)));
+/**
+ * Returns the schema of a bill with the further fields of shape. amountPaise is the typed amount: the bill's total, or
+ * its price before tax if isGstExtra. A bill with parts takes category and GST from each part.
+ */
+export function buildBillSchema(shape) {
+  return z
+    .object({
+      houseId: idSchema,
+      amountPaise: buildMoneySchema({ isNegativeAllowed: true }),
+      category: categorySchema.nullable(),
+      date: dateSchema,
+      contactId: idSchema.nullable(),
+      ...GST_SHAPE,
+      isGstExtra: z.boolean(),
+      note: noteSchema,
+      parts: z.array(z.object({ category: categorySchema, amountPaise: buildMoneySchema(), ...GST_SHAPE })),
+      attachments: attachmentsSchema,
+      ...shape,
+    })
+    .refine((bill) => bill.category !== null || bill.parts?.length > 0, {
+      path: ['category'],
+      error: CATEGORY_REQUIRED_MESSAGE,
+      when: () => true,
+    })
+    .superRefine((bill, context) => (bill.parts.length > 0 ? checkParts(bill, context) : checkGst(bill, context)));
+}
+
+export const EXPENSE_SHAPE = {
+  mode: paymentModeSchema,
+  isRefund: z.boolean(),
+  scheduleId: idSchema.nullish(),
+  installmentId: idSchema.nullish(),
+  isAdvance: z.boolean().optional(),
+};
+
+export const expenseSchema = buildBillSchema(EXPENSE_SHAPE);

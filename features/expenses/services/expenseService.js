@@ -1,7 +1,14 @@
 // Writes bills. A bill is stored as one expenses row per part, and its id is the groupId of those rows.
 import sql from 'sql-template-tag';
 import { listAttachments, saveAttachments } from '../../../services/attachments/attachments';
-import { createId, deleteRecord, getRecord, insertRecord, updateRecord } from '../../../services/database/records';
+import {
+  createId,
+  deleteRecord,
+  findRecord,
+  getRecord,
+  insertRecord,
+  updateRecord,
+} from '../../../services/database/records';
 import { readSnapshot, runTransaction } from '../../../services/database/transactions';
 import { getSetting, setSetting } from '../../../services/settings';
 import { sumBy } from '../../../utils/collections';
@@ -11,7 +18,8 @@ import { parseFields } from '../../../utils/validation';
 import { assertContactAvailable } from '../../contacts/services/contactService';
 import { assertConstructionEditable } from '../../houses/services/houseGuards';
 import { expenseSchema } from './expenseSchema';
-import { calculateGst, toGstFormValues } from './gst';
+import { calculateGst, getBillTotalPaise, toGstFormValues } from './gst';
+import { NO_SCHEDULE_LINK, resolveLinkColumns } from './scheduleLinks';
 
 const LAST_PAYMENT_MODE_KEY = 'lastPaymentMode';
 
@@ -34,6 +42,7 @@ export async function getExpenseDefaults(deps, houseId) {
     note: '',
     parts: [],
     attachments: [],
+    ...NO_SCHEDULE_LINK,
   };
 }
 
@@ -59,12 +68,14 @@ function summarizeRows(rows) {
 
 /** Replaces storedRows with the parts of bill. Row ids are reused in order, so references to the bill stay valid. */
 async function writeBill(deps, bill, storedRows) {
-  await assertConstructionEditable(deps, bill.houseId);
+  const storedBill = storedRows.length > 0 ? summarizeRows(storedRows) : null;
+  const linkColumns = await resolveLinkColumns(deps, bill, getBillTotalPaise(bill), storedBill);
   await assertContactAvailable(deps, bill.contactId, bill.houseId);
 
   const groupId = storedRows[0]?.id ?? createId();
   const rows = [];
-  for (const [index, columns] of buildPartColumns(bill).entries()) {
+  for (const [index, partColumns] of buildPartColumns(bill).entries()) {
+    const columns = { ...partColumns, ...linkColumns };
     rows.push(
       index < storedRows.length
         ? await updateRecord(deps, 'expenses', storedRows[index].id, columns)
@@ -84,39 +95,53 @@ export async function listBillRows(deps, id) {
     ORDER BY id <> groupId, id`);
 }
 
+/** Returns the amount, category, GST and parts that a form shows for the stored parts of a bill. */
+export function toAmountFormValues(storedParts, isGstExtra) {
+  const parts = storedParts.map((part) => ({ category: part.category, ...toGstFormValues({ ...part, isGstExtra }) }));
+  const isSplit = parts.length > 1;
+  return {
+    ...parts[0],
+    isGstExtra,
+    amountPaise: sumBy(parts, 'amountPaise'),
+    gstPaise: isSplit ? null : parts[0].gstPaise,
+    parts: isSplit ? parts : [],
+  };
+}
+
 /** Resolves to the values of expenseSchema for the bill that contains the expense id. */
 export function getExpenseFormValues(deps, id) {
   return readSnapshot(deps, async (deps) => {
     const rows = await listBillRows(deps, id);
-    const { houseId, groupId, date, mode, contactId, note, isGstExtra, amountPaise } = rows[0];
-    const parts = rows.map((row) => ({ category: row.category, ...toGstFormValues(row) }));
-    const isSplit = parts.length > 1;
+    const { houseId, groupId, date, mode, contactId, note, scheduleId, installmentId, isAdvance } = rows[0];
     return {
-      ...parts[0],
+      ...toAmountFormValues(rows, rows[0].isGstExtra),
       houseId,
       date,
       mode,
       contactId,
       note,
-      isGstExtra,
-      amountPaise: sumBy(parts, 'amountPaise'),
-      gstPaise: isSplit ? null : parts[0].gstPaise,
-      isRefund: amountPaise < 0,
-      parts: isSplit ? parts : [],
+      scheduleId,
+      installmentId,
+      isAdvance,
+      isRefund: rows[0].amountPaise < 0,
       attachments: await listAttachments(deps, { expenseId: groupId }),
     };
   });
 }
 
-/** Resolves to form values that repeat the bill today, without its photos. */
+/** Resolves to form values that repeat the bill today, without its photos and its link to a schedule. */
 export async function getRepeatedExpenseValues(deps, id) {
-  return { ...(await getExpenseFormValues(deps, id)), date: getToday(deps), attachments: [] };
+  return { ...(await getExpenseFormValues(deps, id)), ...NO_SCHEDULE_LINK, date: getToday(deps), attachments: [] };
+}
+
+export function findExpense(deps, id) {
+  return findRecord(deps, 'expenses', id);
 }
 
 /**
  * Inserts a bill and resolves to its first row, with the amounts of the whole bill.
  * @param fields Values matching expenseSchema.
- * @throws {HouseStatusError} If the house is Completed.
+ * @throws {HouseStatusError} If the house is Completed and the bill does not pay a balance.
  */
 export function createExpense(deps, fields) {
   return runTransaction(deps, async (deps) => {
@@ -127,13 +152,19 @@ export function createExpense(deps, fields) {
   });
 }
 
-/** Updates the bill that contains the expense id. An edited GST amount is kept until the amount or rate changes. */
+/** Validates fields over the storedValues of a bill. An edited GST amount is kept until the amount or rate changes. */
+export function parseBillUpdate(schema, fields, storedValues) {
+  const isChanged = (fieldName) => (fields[fieldName] ?? storedValues[fieldName]) !== storedValues[fieldName];
+  const gstPaise = ['amountPaise', 'gstRate', 'isGstExtra'].some(isChanged) ? null : storedValues.gstPaise;
+  return parseFields(schema, { ...fields, houseId: storedValues.houseId }, { ...storedValues, gstPaise });
+}
+
+/** Updates the bill that contains the expense id. fields.scheduleId links it to a schedule, or unlinks it if null. */
 export function updateExpense(deps, id, fields) {
   return runTransaction(deps, async (deps) => {
     const storedValues = await getExpenseFormValues(deps, id);
-    const isChanged = (fieldName) => (fields[fieldName] ?? storedValues[fieldName]) !== storedValues[fieldName];
-    if (['amountPaise', 'gstRate', 'isGstExtra'].some(isChanged)) storedValues.gstPaise = null;
-    const bill = parseFields(expenseSchema, { ...fields, houseId: storedValues.houseId }, storedValues);
+    const isRelinked = fields.scheduleId !== undefined && fields.scheduleId !== storedValues.scheduleId;
+    const bill = parseBillUpdate(expenseSchema, fields, { ...storedValues, ...(isRelinked && NO_SCHEDULE_LINK) });
     return writeBill(deps, bill, await listBillRows(deps, id));
   });
 }
@@ -142,7 +173,7 @@ export function updateExpense(deps, id, fields) {
 export function deleteExpense(deps, id) {
   return runTransaction(deps, async (deps) => {
     const rows = await listBillRows(deps, id);
-    await assertConstructionEditable(deps, rows[0].houseId);
+    if (!rows[0].isAfterCompletion) await assertConstructionEditable(deps, rows[0].houseId);
     for (const row of rows) await deleteRecord(deps, 'expenses', row.id);
   });
 }

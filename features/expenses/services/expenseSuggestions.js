@@ -1,8 +1,8 @@
 // Lookups that make the expense form quicker and safer.
 import sql from 'sql-template-tag';
-import { groupBy, sumBy } from '../../../utils/collections';
+import { groupBy } from '../../../utils/collections';
 import { COMMON_CATEGORY_KEYS } from '../constants';
-import { buildPartColumns } from './expenseService';
+import { getBillTotalPaise } from './gst';
 
 const RECENT_EXPENSE_COUNT = 60;
 
@@ -32,6 +32,6 @@ export async function hasDuplicateExpense(deps, bill, excludedId) {
     SELECT groupId FROM expenses
     WHERE houseId = ${bill.houseId} AND date = ${bill.date} AND contactId IS ${bill.contactId}
       AND groupId IS NOT ${excludedId}
-    GROUP BY groupId HAVING sum(amountPaise) = ${sumBy(buildPartColumns(bill), 'amountPaise')} LIMIT 1`);
+    GROUP BY groupId HAVING sum(amountPaise) = ${getBillTotalPaise(bill)} LIMIT 1`);
   return duplicate !== null;
 }

@@ -1,4 +1,5 @@
 // GST arithmetic.
+import { sumBy } from '../../../utils/collections';
 import { scalePaise } from '../../../utils/money';
 
 /**
@@ -23,4 +24,18 @@ export function toGstFormValues(row) {
   const amountPaise = Math.abs(row.amountPaise) - (row.isGstExtra ? gstPaise : 0);
   const isEdited = calculateGst({ ...row, amountPaise, gstPaise: null }).gstPaise !== gstPaise;
   return { amountPaise, gstRate: row.gstRate, gstPaise: isEdited ? gstPaise : null };
+}
+
+/** Returns the signed total of bill, with GST. While a form is being filled, an amount that is no number counts as 0. */
+export function getBillTotalPaise(bill) {
+  const toPaise = (value) => (typeof value === 'number' ? Math.abs(value) : null);
+  const totals = (bill.parts.length > 0 ? bill.parts : [bill]).map(({ amountPaise, gstRate, gstPaise }) =>
+    calculateGst({
+      amountPaise: toPaise(amountPaise) ?? 0,
+      gstRate,
+      gstPaise: toPaise(gstPaise),
+      isGstExtra: bill.isGstExtra,
+    }),
+  );
+  return (bill.isRefund || bill.amountPaise < 0 ? -1 : 1) * sumBy(totals, 'totalPaise');
 }

@@ -6,7 +6,7 @@ import { createId, insertRecords } from '../../services/database/records';
 import { addDemoImages, drawBill } from './images';
 
 const USUAL_EXPENSE_COUNT = 2000;
-const SPENT_FRACTION = 0.5;
+const SPENT_FRACTION = 0.43;
 const BILL_PHOTO_INTERVAL = 5;
 
 // Category, percent of the budget, vendor kind, GST rate, notes.

@@ -8,18 +8,27 @@ import { BUDGET_LEVEL_STYLES } from '../../features/budget/constants';
 import { describeBudgetLevel, describeRemainder, getBudgetLevel } from '../../features/budget/services/budgetUsage';
 import HouseCard from '../../features/houses/components/HouseCard';
 import { useSummaryFormatter } from '../../hooks/usePreferences';
+import { formatCount } from '../../utils/numbers';
 
-export default function BuildingCard({ house, budget, onPress }) {
+export default function BuildingCard({ house, budget, overdueCount, onPress }) {
   const formatSummary = useSummaryFormatter();
   const { spentPaise, percentUsed } = budget;
   const { color, tone } = BUDGET_LEVEL_STYLES[getBudgetLevel(spentPaise, house.budgetPaise)];
   const warning = describeBudgetLevel(spentPaise, house.budgetPaise);
+  const alerts = [
+    overdueCount > 0 && {
+      icon: 'alert-circle-outline',
+      tone: 'danger',
+      text: `${formatCount(overdueCount, 'payment')} overdue`,
+    },
+    warning && { icon: 'warning-outline', tone, text: warning },
+  ].filter(Boolean);
 
   return (
     <HouseCard
       house={house}
       onPress={onPress}
-      footer={warning && <Footnote icon="warning-outline" tone={tone} text={warning} />}
+      footer={alerts.length > 0 && alerts.map((alert) => <Footnote key={alert.text} {...alert} />)}
     >
       <Row isSpread isWrapping>
         <Column>

@@ -1,13 +1,18 @@
 // The data of the Building tab.
 import { getBudgetSummary } from '../../features/budget/services/budgetService';
 import { listHouses } from '../../features/houses/services/houseService';
+import { countOverdueInstallments } from '../../features/payments/services/dueQueries';
 import { readSnapshot } from '../../services/database/transactions';
 
 export function listBuildingSummaries(deps) {
   return readSnapshot(deps, async (deps) => {
     const summaries = [];
     for (const house of await listHouses(deps, { isCompleted: false })) {
-      summaries.push({ house, budget: await getBudgetSummary(deps, house.id) });
+      summaries.push({
+        house,
+        budget: await getBudgetSummary(deps, house.id),
+        overdueCount: await countOverdueInstallments(deps, house.id),
+      });
     }
     return summaries;
   });

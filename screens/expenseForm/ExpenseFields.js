@@ -1,68 +1,74 @@
 // The fields of the expense form.
 import { useFormContext, useWatch } from 'react-hook-form';
-import Column from '../../components/common/Column';
-import Row from '../../components/common/Row';
-import AttachmentField from '../../components/forms/AttachmentField';
-import ChoiceField from '../../components/forms/ChoiceField';
 import DateField from '../../components/forms/DateField';
-import MoneyField from '../../components/forms/MoneyField';
 import MoreSection from '../../components/forms/MoreSection';
 import SwitchField from '../../components/forms/SwitchField';
-import TextField from '../../components/forms/TextField';
-import ContactField from '../../features/contacts/components/ContactField';
-import GstField from '../../features/expenses/components/GstField';
-import RecentVendorChips from '../../features/expenses/components/RecentVendorChips';
-import SplitPartsField from '../../features/expenses/components/SplitPartsField';
 import SplitSwitch from '../../features/expenses/components/SplitSwitch';
-import { EXPENSE_CATEGORIES, PAYMENT_MODES } from '../../features/expenses/constants';
-import { getRecentChoices } from '../../features/expenses/services/expenseSuggestions';
+import PurchaseBills from '../../features/payments/components/PurchaseBills';
+import { listCoveredPurchaseIds } from '../../features/payments/services/paymentService';
 import useLiveQuery from '../../hooks/useLiveQuery';
+import BalanceField from './BalanceField';
+import BillFields from './BillFields';
+import { setFormValues } from './setFormValues';
 
-export default function ExpenseFields({ houseId, isNew }) {
+const UNANSWERED_LINK = { scheduleId: null, installmentId: null, answeredContactId: null };
+
+function CoveredBills({ scheduleId, expenseId }) {
+  return <PurchaseBills purchaseIds={useLiveQuery(listCoveredPurchaseIds, { scheduleId, expenseId }).data ?? []} />;
+}
+
+/** @param props.isCorrection Fixes the vendor and the schedule, for a payment on a Completed house. */
+export default function ExpenseFields({ houseId, expenseId, isCorrection }) {
   const form = useFormContext();
-  const isRefund = useWatch({ name: 'isRefund' });
+  const [isRefund, isPayLater, isAdvance, scheduleId] = useWatch({
+    name: ['isRefund', 'isPayLater', 'isAdvance', 'scheduleId'],
+  });
   const isSplit = useWatch({ name: 'parts', compute: (parts) => parts.length > 0 });
-  const { categoryKeys = [], vendors = [] } = useLiveQuery(getRecentChoices, houseId).data ?? {};
+  const isNew = !expenseId;
+  const vendorProps = isCorrection ? { isDisabled: true } : { onChange: () => setFormValues(form, UNANSWERED_LINK) };
+
+  // Pay later, Advance and Refund exclude each other. Only a payment that becomes or stops being an advance keeps its link.
+  function changeKind(fieldName, isOn) {
+    const isLinkKept = fieldName === 'isAdvance' && scheduleId && !isRefund;
+    const kinds = { isRefund: false, isPayLater: false, isAdvance: false, [fieldName]: isOn };
+    setFormValues(form, { ...(!isLinkKept && UNANSWERED_LINK), ...kinds });
+  }
+  const getSwitchProps = (name) => ({ name, onChange: (isOn) => changeKind(name, isOn) });
 
   return (
     <>
-      <MoneyField
-        name="amountPaise"
-        label={isRefund ? 'Amount refunded' : 'Amount'}
-        isProminent
-        autoFocus={isNew}
-        onChange={() => form.setValue('gstPaise', null)}
-      />
-      {isSplit ? (
-        <SplitPartsField />
-      ) : (
-        <ChoiceField
-          name="category"
-          label="Category"
-          detail={isNew && 'Recent first'}
-          options={EXPENSE_CATEGORIES}
-          chipKeys={categoryKeys}
-        />
-      )}
-      <ChoiceField name="mode" label={isRefund ? 'Received by' : 'Paid by'} options={PAYMENT_MODES} />
-      <Column gap="sm">
-        <Row isEqualWidth>
-          <DateField name="date" label="Date" />
-          <ContactField name="contactId" label={isRefund ? 'Refunded by' : 'Paid to'} houseId={houseId} />
-        </Row>
-        {isNew && <RecentVendorChips vendors={vendors} />}
-      </Column>
-      {!isSplit && <GstField />}
-      <TextField name="note" label="Note" placeholder="What it was for" isGrowing />
-      <AttachmentField name="attachments" label="Bill photos" itemLabel="Bill photo" />
-      <MoreSection summary="Split, refund" isInUse={isSplit || isRefund}>
+      <BillFields houseId={houseId} isNew={isNew} isPayLater={isPayLater} vendorProps={vendorProps}>
+        <BalanceField expenseId={expenseId} isLocked={isCorrection} />
+      </BillFields>
+      {!isNew && scheduleId !== null && <CoveredBills scheduleId={scheduleId} expenseId={expenseId} />}
+      {isCorrection ? (
         <SplitSwitch />
-        <SwitchField
-          name="isRefund"
-          label="This is a refund"
-          hint="Money that came back. It lowers what you have spent."
-        />
-      </MoreSection>
+      ) : (
+        <MoreSection
+          summary={isNew ? 'Pay later, advance, split, refund' : 'Advance, split, refund'}
+          isInUse={isSplit || isRefund || isPayLater || isAdvance}
+        >
+          {isNew && (
+            <SwitchField
+              {...getSwitchProps('isPayLater')}
+              label="Pay later"
+              hint="Bought on credit. It is owed, and not spent until you pay."
+            />
+          )}
+          {isPayLater && <DateField name="dueDate" label="Due date" isOptional />}
+          <SwitchField
+            {...getSwitchProps('isAdvance')}
+            label="Advance"
+            hint="Paid ahead. Later purchases or work use it up."
+          />
+          <SplitSwitch />
+          <SwitchField
+            {...getSwitchProps('isRefund')}
+            label="This is a refund"
+            hint="Money that came back. It lowers what you have spent."
+          />
+        </MoreSection>
+      )}
     </>
   );
 }

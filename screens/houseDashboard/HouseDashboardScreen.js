@@ -11,6 +11,7 @@ import BudgetHero from '../../features/budget/components/BudgetHero';
 import CategorySpending from '../../features/budget/components/CategorySpending';
 import FundSummaryCard from '../../features/budget/components/FundSummaryCard';
 import { describeHouse } from '../../features/houses/services/houseText';
+import DueSection from '../../features/payments/components/DueSection';
 import useLiveQuery from '../../hooks/useLiveQuery';
 import { QUICK_ACTIONS, SECTION_TILES } from './dashboardLinks';
 import { getDashboardSummary } from './dashboardQueries';
@@ -29,7 +30,7 @@ export default function HouseDashboardScreen({ navigation, route }) {
     );
   }
 
-  const { house, budget, categoryTotals, funds } = query.data;
+  const { house, budget, dues, categoryTotals, funds } = query.data;
   const isReadOnly = house.status === 'Completed';
   return (
     <Screen
@@ -39,11 +40,15 @@ export default function HouseDashboardScreen({ navigation, route }) {
     >
       <Column gap="sm">
         {isReadOnly && (
-          <Notice icon="lock-closed-outline" message="Read-only. To change it, reopen the house from Edit house." />
+          <Notice
+            icon="lock-closed-outline"
+            message={`Read-only${budget.owedPaise > 0 ? ', except for paying what is still owed' : ''}. To change it, reopen the house from Edit house.`}
+          />
         )}
         <BudgetHero budgetPaise={house.budgetPaise} summary={budget} />
         {!isReadOnly && <TileGrid isAccent tiles={QUICK_ACTIONS.map(toTile)} />}
       </Column>
+      <DueSection dues={dues} onOpenAll={() => openRoute(ROUTES.dueList)} />
       <TileGrid tiles={SECTION_TILES.map(toTile)} />
       <CategorySpending categoryTotals={categoryTotals} onOpenBudget={() => openRoute(ROUTES.categoryBudgets)} />
       <FundSummaryCard funds={funds} onPress={() => openRoute(ROUTES.fundReceiptList)} />

@@ -1,4 +1,4 @@
-// The dashboard's main card: spent against the budget, followed by a warning from 90%.
+// The dashboard's main card: spent and owed against the budget, followed by a warning from 90%.
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
@@ -16,11 +16,15 @@ import { describeBudgetLevel, formatCostPerSqft, getBudgetLevel } from '../servi
 /** @param props.summary The result of getBudgetSummary. */
 export default function BudgetHero({ budgetPaise, summary }) {
   const formatSummary = useSummaryFormatter();
-  const { spentPaise, costPerSqftPaise, percentUsed } = summary;
+  const { spentPaise, owedPaise, costPerSqftPaise, percentUsed } = summary;
   const { navyColor, navyTone, tone } = BUDGET_LEVEL_STYLES[getBudgetLevel(spentPaise, budgetPaise)];
   const warning = describeBudgetLevel(spentPaise, budgetPaise);
   const hasBudget = percentUsed !== null;
-  const leftPaise = budgetPaise - spentPaise;
+  const leftPaise = budgetPaise - spentPaise - owedPaise;
+  const segments = [
+    { value: spentPaise, color: navyColor },
+    { value: owedPaise, color: COLORS.accentBorder },
+  ];
 
   return (
     <>
@@ -43,13 +47,18 @@ export default function BudgetHero({ budgetPaise, summary }) {
             )}
           </Row>
         </Column>
-        {hasBudget && <ProgressBar segments={[{ value: spentPaise, color: navyColor }]} total={budgetPaise} isOnNavy />}
+        {hasBudget && <ProgressBar segments={segments} total={budgetPaise} isOnNavy />}
         <StatRow
           isOnNavy
           stats={[
             { label: 'Cost per sq ft', value: formatCostPerSqft(costPerSqftPaise) },
+            {
+              label: 'Still owed',
+              value: formatSummary(owedPaise),
+              swatchColor: hasBudget ? COLORS.accentBorder : undefined,
+            },
             hasBudget && {
-              label: 'Left',
+              label: 'Left after dues',
               value: formatSummary(leftPaise),
               tone: leftPaise < 0 ? 'onNavyDanger' : 'onNavy',
               swatchColor: COLORS.navyTrack,

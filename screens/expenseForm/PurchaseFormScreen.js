@@ -1,0 +1,67 @@
+// Adds, edits or shows a purchase on a vendor's Credit account. An opening balance is one too.
+import { useWatch } from 'react-hook-form';
+import DateField from '../../components/forms/DateField';
+import MoreSection from '../../components/forms/MoreSection';
+import RecordForm from '../../components/forms/RecordForm';
+import { confirmDeletion } from '../../components/overlays/dialogs';
+import SplitSwitch from '../../features/expenses/components/SplitSwitch';
+import useHouse from '../../features/houses/hooks/useHouse';
+import {
+  createPurchase,
+  deletePurchase,
+  getPurchaseDefaults,
+  getPurchaseFormValues,
+  purchaseSchema,
+  updatePurchase,
+} from '../../features/payments/services/creditService';
+import BillFields from './BillFields';
+
+function PurchaseFields({ houseId, isNew }) {
+  const isSplit = useWatch({ name: 'parts', compute: (parts) => parts.length > 0 });
+  return (
+    <>
+      <BillFields houseId={houseId} isNew={isNew} isPayLater>
+        <DateField name="dueDate" label="Due date" isOptional hint="This is owed, and not spent until you pay" />
+      </BillFields>
+      <MoreSection summary="Split" isInUse={isSplit}>
+        <SplitSwitch />
+      </MoreSection>
+    </>
+  );
+}
+
+export default function PurchaseFormScreen({ route }) {
+  const { houseId, purchaseId, contactId = null } = route.params;
+  const { houseName, isCompleted } = useHouse(houseId);
+
+  const addProps = {
+    title: 'Add purchase on credit',
+    loadValues: async (deps) => ({ ...(await getPurchaseDefaults(deps, houseId)), contactId }),
+    onSave: createPurchase,
+  };
+  const editProps = {
+    title: isCompleted ? 'Purchase' : 'Edit purchase',
+    loadValues: (deps) => getPurchaseFormValues(deps, purchaseId),
+    onSave: (deps, purchase) => updatePurchase(deps, purchaseId, purchase),
+    deletion: {
+      label: 'Delete purchase',
+      confirm: () =>
+        confirmDeletion({
+          title: 'Delete this purchase?',
+          message: 'Its bill photos go with it. Payments stay on the vendor’s account.',
+        }),
+      run: (deps) => deletePurchase(deps, purchaseId),
+    },
+  };
+
+  return (
+    <RecordForm
+      {...(purchaseId ? editProps : addProps)}
+      subtitle={houseName}
+      schema={purchaseSchema}
+      isReadOnly={isCompleted}
+    >
+      <PurchaseFields houseId={houseId} isNew={!purchaseId} />
+    </RecordForm>
+  );
+}

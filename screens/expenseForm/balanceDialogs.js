@@ -1,0 +1,62 @@
+// The questions that the expense form asks before it saves. Each resolves to the entry to save, or to null to go back.
+import { confirmAction, pickOption, showDialog } from '../../components/overlays/dialogs';
+import { hasDuplicateExpense } from '../../features/expenses/services/expenseSuggestions';
+import { getBillTotalPaise } from '../../features/expenses/services/gst';
+import { listScheduleBalances } from '../../features/expenses/services/scheduleLinks';
+import { isBalanceChosen, listBalanceChoices } from '../../features/payments/services/balanceChoices';
+import { proposePaymentSplit } from '../../features/payments/services/paymentSplit';
+import { describeCategories } from '../../features/payments/services/paymentText';
+import { getSchedule } from '../../features/payments/services/scheduleQueries';
+import { findOption } from '../../utils/collections';
+import { formatDate } from '../../utils/dates';
+import { formatRupees } from '../../utils/money';
+
+/** Resolves to the form values that the chosen one of choices sets, or to undefined if the sheet is dismissed. */
+export async function pickBalanceChanges(choices, selectedKey) {
+  const key = await pickOption({ title: 'This vendor has a balance', options: choices, selectedKey });
+  return findOption(choices, key)?.changes;
+}
+
+export async function resolveBalanceChoice(deps, entry, expenseId) {
+  if (isBalanceChosen(entry)) return entry;
+  const balances = await listScheduleBalances(deps, { ...entry, excludedBillId: expenseId });
+  const choices = listBalanceChoices(balances, entry, { isNew: !expenseId });
+  const changes = choices.length === 0 ? {} : await pickBalanceChanges(choices);
+  return changes ? { ...entry, ...changes } : null;
+}
+
+function describePart({ category, amountPaise, gstRate }) {
+  return `${describeCategories([category])} ${formatRupees(amountPaise)}${gstRate > 0 ? `, with ${gstRate}% GST` : ''}`;
+}
+
+/** Proposes the categories and GST of the purchases that a new payment to a Credit account covers. */
+export async function resolveCreditSplit(deps, entry, expenseId) {
+  const amountPaise = getBillTotalPaise(entry);
+  if (expenseId || !entry.scheduleId || entry.isAdvance || entry.parts.length > 0 || amountPaise < 0) return entry;
+  const schedule = await getSchedule(deps, entry.scheduleId);
+  if (schedule.kind !== 'Credit') return entry;
+  const { parts } = proposePaymentSplit(schedule, { ...entry, amountPaise });
+  if (parts.every((part) => part.category === entry.category && part.gstRate === entry.gstRate)) return entry;
+
+  const isAccepted = await showDialog({
+    title: 'Count it like the bills it pays?',
+    message: parts.map(describePart).join('\n'),
+    actions: [
+      { key: false, label: 'Keep it as I entered it' },
+      { key: true, label: 'Count it like the bills', variant: 'primary' },
+    ],
+  });
+  if (isAccepted === undefined) return null;
+  return isAccepted ? { ...entry, amountPaise, parts, isGstExtra: false } : entry;
+}
+
+export async function resolveDuplicate(deps, entry, expenseId) {
+  if (!(await hasDuplicateExpense(deps, entry, expenseId))) return entry;
+  const isConfirmed = await confirmAction({
+    title: 'Already entered?',
+    message: `${formatDate(entry.date)} already has an expense with the same amount and ${entry.contactId ? 'vendor' : 'no vendor'}.`,
+    confirmLabel: 'Save anyway',
+    cancelLabel: 'Go back',
+  });
+  return isConfirmed ? entry : null;
+}

@@ -4,7 +4,7 @@ import { normalizeNumberText } from './numbers';
 
 const SEPARATOR_PATTERN = /[\s().‐-]/g;
 const DIALABLE_PATTERN = /^\+?\d{3,15}$/;
-const TOLL_FREE_PATTERN = /^(?:\+91|0)?(?:1800|1860|1600|000800)\d{6,9}$/;
+const TOLL_FREE_PATTERN = /^(?:\+91|0)?(?:1800|1860|1600|000800)\d{4,9}$/;
 const SHORT_NUMBER_PATTERN = /^[15]\d{2,5}$/;
 
 const removeSeparators = (text) => normalizeNumberText(text).replace(SEPARATOR_PATTERN, '');

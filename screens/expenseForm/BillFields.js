@@ -23,8 +23,11 @@ export default function BillFields({ houseId, isNew, isPayLater, vendorProps, ch
   const form = useFormContext();
   const labels = useWatch({ name: 'isRefund' }) ? REFUND_LABELS : PAID_LABELS;
   const isSplit = useWatch({ name: 'parts', compute: (parts) => parts.length > 0 });
-  const { categoryKeys = [], vendors = [] } = useLiveQuery(getRecentChoices, houseId).data ?? {};
+  const recentQuery = useLiveQuery(getRecentChoices, houseId);
+  const { categoryKeys = [], vendors = [] } = recentQuery.data ?? {};
 
+  // The chips would otherwise move after the form can be tapped.
+  if (recentQuery.isLoading) return null;
   return (
     <>
       <MoneyField

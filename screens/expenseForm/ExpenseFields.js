@@ -56,11 +56,13 @@ export default function ExpenseFields({ houseId, expenseId, isCorrection }) {
             />
           )}
           {isPayLater && <DateField name="dueDate" label="Due date" isOptional />}
-          <SwitchField
-            {...getSwitchProps('isAdvance')}
-            label="Advance"
-            hint="Paid ahead. Later purchases or work use it up."
-          />
+          {form.getValues('isLinkable') && (
+            <SwitchField
+              {...getSwitchProps('isAdvance')}
+              label="Advance"
+              hint="Paid ahead. Later purchases or work use it up."
+            />
+          )}
           <SplitSwitch />
           <SwitchField
             {...getSwitchProps('isRefund')}

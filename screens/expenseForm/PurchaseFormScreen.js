@@ -14,6 +14,7 @@ import {
   purchaseSchema,
   updatePurchase,
 } from '../../features/payments/services/creditService';
+import { resolveDuplicate } from './balanceDialogs';
 import BillFields from './BillFields';
 
 function PurchaseFields({ houseId, isNew }) {
@@ -37,6 +38,7 @@ export default function PurchaseFormScreen({ route }) {
   const addProps = {
     title: 'Add purchase on credit',
     loadValues: async (deps) => ({ ...(await getPurchaseDefaults(deps, houseId)), contactId }),
+    confirmSave: resolveDuplicate,
     onSave: createPurchase,
   };
   const editProps = {
@@ -48,7 +50,7 @@ export default function PurchaseFormScreen({ route }) {
       confirm: () =>
         confirmDeletion({
           title: 'Delete this purchase?',
-          message: 'Its bill photos go with it. Payments stay on the vendor’s account.',
+          message: 'Its bill photos go with it. Payments and returns stay on the vendor’s account.',
         }),
       run: (deps) => deletePurchase(deps, purchaseId),
     },

@@ -4,6 +4,7 @@ import { hasDuplicateExpense } from '../../features/expenses/services/expenseSug
 import { getBillTotalPaise } from '../../features/expenses/services/gst';
 import { listScheduleBalances } from '../../features/expenses/services/scheduleLinks';
 import { isBalanceChosen, listBalanceChoices } from '../../features/payments/services/balanceChoices';
+import { hasDuplicatePurchase } from '../../features/payments/services/creditService';
 import { proposePaymentSplit } from '../../features/payments/services/paymentSplit';
 import { describeCategories } from '../../features/payments/services/paymentText';
 import { getSchedule } from '../../features/payments/services/scheduleQueries';
@@ -50,11 +51,13 @@ export async function resolveCreditSplit(deps, entry, expenseId) {
   return isAccepted ? { ...entry, amountPaise, parts, isGstExtra: false } : entry;
 }
 
-export async function resolveDuplicate(deps, entry, expenseId) {
-  if (!(await hasDuplicateExpense(deps, entry, expenseId))) return entry;
+/** A payment on a schedule may equal a purchase of the same day, so it is compared with expenses only. */
+export async function resolveDuplicate(deps, entry, excludedId) {
+  const hasExpense = await hasDuplicateExpense(deps, entry, excludedId);
+  if (!hasExpense && (entry.scheduleId || !(await hasDuplicatePurchase(deps, entry, excludedId)))) return entry;
   const isConfirmed = await confirmAction({
     title: 'Already entered?',
-    message: `${formatDate(entry.date)} already has an expense with the same amount and ${entry.contactId ? 'vendor' : 'no vendor'}.`,
+    message: `${formatDate(entry.date)} already has ${hasExpense ? 'an expense' : 'a purchase on credit'} with the same amount and ${entry.contactId ? 'vendor' : 'no vendor'}.`,
     confirmLabel: 'Save anyway',
     cancelLabel: 'Go back',
   });

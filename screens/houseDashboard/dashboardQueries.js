@@ -1,17 +1,24 @@
 // The data of the construction dashboard.
-import { getBudgetSummary } from '../../features/budget/services/budgetService';
+import { summarizeBudget } from '../../features/budget/services/budgetService';
 import { getFundSummary } from '../../features/budget/services/fundReceiptService';
 import { listCategoryTotals } from '../../features/expenses/services/expenseQueries';
 import { getHouse } from '../../features/houses/services/houseService';
-import { listDueInstallments } from '../../features/payments/services/dueQueries';
+import { getOwedPaise, listDueInstallments } from '../../features/payments/services/dueQueries';
 import { readSnapshot } from '../../services/database/transactions';
+import { sumBy } from '../../utils/collections';
 
+/** Scans the expenses once: spent is the sum of the category totals. */
 export function getDashboardSummary(deps, houseId) {
-  return readSnapshot(deps, async (deps) => ({
-    house: await getHouse(deps, houseId),
-    budget: await getBudgetSummary(deps, houseId),
-    dues: await listDueInstallments(deps, houseId),
-    categoryTotals: await listCategoryTotals(deps, houseId),
-    funds: await getFundSummary(deps, houseId),
-  }));
+  return readSnapshot(deps, async (deps) => {
+    const house = await getHouse(deps, houseId);
+    const categoryTotals = await listCategoryTotals(deps, houseId);
+    const spentPaise = sumBy(categoryTotals, 'spentPaise');
+    return {
+      house,
+      budget: summarizeBudget(house, spentPaise, await getOwedPaise(deps, houseId)),
+      dues: await listDueInstallments(deps, houseId),
+      categoryTotals,
+      funds: await getFundSummary(deps, houseId, spentPaise),
+    };
+  });
 }

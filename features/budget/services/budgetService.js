@@ -5,19 +5,23 @@ import { getHouse } from '../../houses/services/houseService';
 import { getOwedPaise } from '../../payments/services/dueQueries';
 import { getCostPerSqftPaise, getPercentUsed } from './budgetUsage';
 
-/**
- * Resolves to `{ spentPaise, owedPaise, costPerSqftPaise, percentUsed }`. The last two are null without an area or a
- * budget.
- */
+/** Returns `{ spentPaise, owedPaise, costPerSqftPaise, percentUsed }`; the last two are null without an area or budget. */
+export function summarizeBudget(house, spentPaise, owedPaise) {
+  return {
+    spentPaise,
+    owedPaise,
+    costPerSqftPaise: getCostPerSqftPaise(spentPaise, house.builtUpSqft),
+    percentUsed: getPercentUsed(spentPaise, house.budgetPaise),
+  };
+}
+
+/** Resolves to the result of summarizeBudget for the house. */
 export function getBudgetSummary(deps, houseId) {
-  return readSnapshot(deps, async (deps) => {
-    const house = await getHouse(deps, houseId);
-    const spentPaise = await getSpentPaise(deps, houseId);
-    return {
-      spentPaise,
-      owedPaise: await getOwedPaise(deps, houseId),
-      costPerSqftPaise: getCostPerSqftPaise(spentPaise, house.builtUpSqft),
-      percentUsed: getPercentUsed(spentPaise, house.budgetPaise),
-    };
-  });
+  return readSnapshot(deps, async (deps) =>
+    summarizeBudget(
+      await getHouse(deps, houseId),
+      await getSpentPaise(deps, houseId),
+      await getOwedPaise(deps, houseId),
+    ),
+  );
 }

@@ -25,13 +25,16 @@ export const fundReceiptRecord = defineHouseRecord({
 
 export const createFundReceipt = fundReceiptRecord.create;
 
-/** Resolves to `{ receipts, receivedPaise, spentPaise, inHandPaise }`, with the newest receipt first. */
-export function getFundSummary(deps, houseId) {
+/**
+ * Resolves to `{ receipts, receivedPaise, spentPaise, inHandPaise }`, with the newest receipt first.
+ * @param knownSpentPaise The sum of expenses, if the caller has read it in the same snapshot.
+ */
+export function getFundSummary(deps, houseId, knownSpentPaise) {
   return readSnapshot(deps, async (deps) => {
     const receipts = await deps.database.getAll(sql`
       SELECT * FROM fundReceipts WHERE houseId = ${houseId} ORDER BY date DESC, id DESC`);
     const receivedPaise = sumBy(receipts, 'amountPaise');
-    const spentPaise = await getSpentPaise(deps, houseId);
+    const spentPaise = knownSpentPaise ?? (await getSpentPaise(deps, houseId));
     return { receipts, receivedPaise, spentPaise, inHandPaise: receivedPaise - spentPaise };
   });
 }

@@ -76,6 +76,7 @@ export const EXPENSE_SHAPE = {
   scheduleId: idSchema.nullish(),
   installmentId: idSchema.nullish(),
   isAdvance: z.boolean().optional(),
+  isLinkable: z.boolean().optional(),
 };
 
 export const expenseSchema = buildBillSchema(EXPENSE_SHAPE);

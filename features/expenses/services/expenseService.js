@@ -43,6 +43,7 @@ export async function getExpenseDefaults(deps, houseId) {
     parts: [],
     attachments: [],
     ...NO_SCHEDULE_LINK,
+    isLinkable: true,
   };
 }
 
@@ -123,6 +124,7 @@ export function getExpenseFormValues(deps, id) {
       scheduleId,
       installmentId,
       isAdvance,
+      isLinkable: rows[0].isLinkable,
       isRefund: rows[0].amountPaise < 0,
       attachments: await listAttachments(deps, { expenseId: groupId }),
     };
@@ -131,7 +133,13 @@ export function getExpenseFormValues(deps, id) {
 
 /** Resolves to form values that repeat the bill today, without its photos and its link to a schedule. */
 export async function getRepeatedExpenseValues(deps, id) {
-  return { ...(await getExpenseFormValues(deps, id)), ...NO_SCHEDULE_LINK, date: getToday(deps), attachments: [] };
+  return {
+    ...(await getExpenseFormValues(deps, id)),
+    ...NO_SCHEDULE_LINK,
+    isLinkable: true,
+    date: getToday(deps),
+    attachments: [],
+  };
 }
 
 export function findExpense(deps, id) {

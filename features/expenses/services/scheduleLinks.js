@@ -66,10 +66,15 @@ async function getLinkedBalance(deps, { houseId, contactId, scheduleId, installm
  * @throws {HouseStatusError} If the house is Completed, unless bill pays a balance or corrects such a payment.
  */
 export async function resolveLinkColumns(deps, bill, totalPaise, storedBill) {
-  const { houseId, scheduleId } = bill;
+  const { houseId, scheduleId, isLinkable = true } = bill;
   if (!scheduleId) {
     await assertConstructionEditable(deps, houseId);
-    return { ...NO_SCHEDULE_LINK, isAfterCompletion: false };
+    return { ...NO_SCHEDULE_LINK, isAfterCompletion: false, isLinkable };
+  }
+  if (!isLinkable) {
+    throw new AppError(`scheduleId must be null while isLinkable is false, received ${scheduleId}`, {
+      userMessage: 'This expense paid for its own goods, so it cannot count towards a balance.',
+    });
   }
 
   const { balancePaise, refundablePaise } = await getLinkedBalance(deps, bill, storedBill?.id);

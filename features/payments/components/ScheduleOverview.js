@@ -31,7 +31,9 @@ export default function ScheduleOverview({ schedule }) {
           text={`Agreed as ${formatNumber(quantity, 3)} ${unit} × ${formatRupees(ratePaise)}`}
         />
       )}
-      {unscheduledPaise > 0 && <Footnote text={`${formatRupees(unscheduledPaise)} not scheduled yet`} />}
+      {schedule.kind === 'Contract' && unscheduledPaise > 0 && (
+        <Footnote text={`${formatRupees(unscheduledPaise)} not scheduled yet`} />
+      )}
     </Column>
   );
 }

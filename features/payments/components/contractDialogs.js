@@ -26,7 +26,7 @@ async function offerAdvanceDeduction(contract) {
     : contract;
 }
 
-async function offerHigherTotal(contract) {
+export async function offerHigherTotal(contract) {
   const totalPaise = contract.totalPaise + getOverflowPaise(contract);
   if (totalPaise === contract.totalPaise) return contract;
   const isAccepted = await confirmAction({

@@ -5,7 +5,7 @@ import RecordForm from '../../../components/forms/RecordForm';
 import TextField from '../../../components/forms/TextField';
 import { confirmDeletion } from '../../../components/overlays/dialogs';
 import useHouse from '../../houses/hooks/useHouse';
-import { resolveOverflow } from '../components/contractDialogs';
+import { offerHigherTotal } from '../components/contractDialogs';
 import { installmentSchema } from '../services/contractSchema';
 import { deleteInstallment, getInstallmentFormValues } from '../services/installmentService';
 import { getContractFormValues, updateSchedule } from '../services/scheduleService';
@@ -14,13 +14,13 @@ export default function InstallmentFormScreen({ route }) {
   const { houseId, scheduleId, installmentId } = route.params;
   const { houseName, isCompleted } = useHouse(houseId);
 
-  /** Resolves to the whole Contract with installment in its list. */
+  /** Resolves to the whole Contract with installment in its list. No other installment is changed from here. */
   async function confirmSave(deps, installment) {
     const contract = await getContractFormValues(deps, scheduleId);
     const installments = installmentId
       ? contract.installments.map((row) => (row.id === installmentId ? installment : row))
       : [...contract.installments, installment];
-    return resolveOverflow({ ...contract, installments });
+    return offerHigherTotal({ ...contract, installments });
   }
 
   const editProps = installmentId && {

@@ -9,6 +9,24 @@ export function sortByKey(items, getKey) {
     .map(({ item }) => item);
 }
 
+// The members are named because spreading thousands of rows is several times slower.
+function toUnpaidInstallment({ id, label, amountPaise, dueDate, purchaseDate, parts }) {
+  return {
+    id,
+    label,
+    amountPaise,
+    dueDate,
+    purchaseDate,
+    parts,
+    status: 'Due',
+    outstandingPaise: amountPaise,
+    paidPaise: 0,
+    paidDate: null,
+    expenseId: null,
+    expenseIds: [],
+  };
+}
+
 /** Moves as much of credit to installment as it takes. Both are working copies. */
 function applyCredit(credit, installment) {
   const appliedPaise = Math.min(credit.remainingPaise, installment.outstandingPaise);
@@ -82,17 +100,10 @@ function getStatus({ outstandingPaise, dueDate }, today) {
 export function allocatePayments(schedule, today) {
   const { kind, agreedPaise, adjustments, payments } = schedule;
   const isCredit = kind === 'Credit';
-  const installments = sortByKey(schedule.installments, (installment) => installment.purchaseDate ?? '').map(
-    (installment) => ({
-      ...installment,
-      status: 'Due',
-      outstandingPaise: installment.amountPaise,
-      paidPaise: 0,
-      paidDate: null,
-      expenseId: null,
-      expenseIds: [],
-    }),
-  );
+  const orderedInstallments = isCredit
+    ? sortByKey(schedule.installments, (row) => row.purchaseDate)
+    : schedule.installments;
+  const installments = orderedInstallments.map(toUnpaidInstallment);
   const sumPayments = (isIncluded) => sumBy(payments.filter(isIncluded), 'amountPaise');
   const totalPaise = (isCredit ? sumBy(installments, 'amountPaise') : agreedPaise) + sumBy(adjustments, 'amountPaise');
   const spentPaise = sumBy(payments, 'amountPaise');

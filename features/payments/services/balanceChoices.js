@@ -47,7 +47,7 @@ function listCandidates(balances, entry, isNew) {
   if (linkedCandidates.length === 0) return [];
 
   const unlinkedCandidate =
-    isAdvance && isNew
+    isAdvance && (isNew || !entry.scheduleId)
       ? { label: 'Advance for later purchases', changes: { ...NO_SCHEDULE_LINK, isAdvance } }
       : { label: isRefund ? 'Refund for goods or work' : 'New purchase or extra work', changes: NO_SCHEDULE_LINK };
   return [...linkedCandidates, { key: UNLINKED_KEY, ...unlinkedCandidate }];
@@ -59,7 +59,7 @@ function listCandidates(balances, entry, isNew) {
  * @param balances A result of listScheduleBalances, without the bill of entry.
  */
 export function listBalanceChoices(balances, entry, { isNew }) {
-  if (entry.isPayLater) return [];
+  if (entry.isPayLater || !entry.isLinkable) return [];
   const unchangedText = `No change: ${describeBalance(sumBy(balances, 'balancePaise')).toLowerCase()}`;
   return listCandidates(balances, entry, isNew).map((candidate) => {
     const balancePaise = getResultingBalancePaise(balances, { ...entry, ...candidate.changes });

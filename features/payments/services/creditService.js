@@ -15,6 +15,7 @@ import {
   parseBillUpdate,
   toAmountFormValues,
 } from '../../expenses/services/expenseService';
+import { getBillTotalPaise } from '../../expenses/services/gst';
 import { assertConstructionEditable } from '../../houses/services/houseGuards';
 import { vendorIdSchema } from './contractSchema';
 
@@ -114,6 +115,16 @@ export function updatePurchase(deps, id, fields) {
       UPDATE expenses SET installmentId = NULL WHERE installmentId = ${id} AND scheduleId <> ${row.scheduleId}`);
     return row;
   });
+}
+
+/** Resolves to true if a purchase other than excludedId has the vendor, total and date of purchase. */
+export async function hasDuplicatePurchase(deps, purchase, excludedId) {
+  const duplicate = await deps.database.getFirst(sql`
+    SELECT id FROM paymentInstallments
+    WHERE scheduleId IN (SELECT id FROM paymentSchedules WHERE contactId = ${purchase.contactId})
+      AND houseId = ${purchase.houseId} AND purchaseDate = ${purchase.date}
+      AND amountPaise = ${getBillTotalPaise(purchase)} AND id IS NOT ${excludedId} LIMIT 1`);
+  return duplicate !== null;
 }
 
 /** Pays an advance, which later purchases use up. Takes the fields of createExpense and resolves to the expense. */

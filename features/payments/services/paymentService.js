@@ -73,7 +73,7 @@ export async function listCoveredPurchaseIds(deps, { scheduleId, expenseId }) {
     .map(({ id }) => id);
 }
 
-/** Lists the vendor's bills that count towards no schedule, newest first, without refunds. */
+/** Lists the vendor's bills that could count towards a schedule and do not, newest first, without refunds. */
 export function listUnlinkedExpenses(deps, { houseId, contactId }) {
   return deps.database.getJson(sql`
     SELECT json_group_array(json_object(
@@ -81,7 +81,7 @@ export function listUnlinkedExpenses(deps, { houseId, contactId }) {
     FROM (
       SELECT groupId, date, sum(amountPaise) AS billPaise, note, json_group_array(category) AS categories
       FROM expenses INDEXED BY expenses_contactId
-      WHERE contactId = ${contactId} AND houseId = ${houseId} AND scheduleId IS NULL AND amountPaise > 0
+      WHERE contactId = ${contactId} AND houseId = ${houseId} AND scheduleId IS NULL AND isLinkable AND amountPaise > 0
       GROUP BY date, groupId ORDER BY date DESC, groupId DESC)`);
 }
 

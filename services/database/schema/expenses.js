@@ -1,5 +1,6 @@
 // Expenses. The rows of one bill share groupId, which is the id of its first row; that row owns the attachments.
 // isAfterCompletion marks a payment that was recorded on a Completed house, where it stays correctable.
+// isLinkable is 0 for a bill that another record states to be a purchase paid at once, such as a delivery.
 import { defineAttachmentOwner, defineDateColumn } from './fragments';
 
 export const EXPENSES_SCHEMA = `
@@ -19,6 +20,7 @@ CREATE TABLE expenses (
   installmentId TEXT REFERENCES paymentInstallments (id) ON DELETE SET NULL,
   isAdvance INTEGER NOT NULL DEFAULT 0 CHECK (isAdvance IN (0, 1)),
   isAfterCompletion INTEGER NOT NULL DEFAULT 0 CHECK (isAfterCompletion IN (0, 1)),
+  isLinkable INTEGER NOT NULL DEFAULT 1 CHECK (isLinkable = 1 OR (isLinkable = 0 AND scheduleId IS NULL)),
   searchText TEXT NOT NULL,
   note TEXT NOT NULL,
   CHECK (scheduleId IS NOT NULL OR (installmentId IS NULL AND NOT isAdvance AND NOT isAfterCompletion)),

@@ -166,6 +166,36 @@ test('a new contract takes over the expenses that are already entered', async ({
   expect(await getSummary(app)).toMatchObject({ spentPaise: 3500000 });
 });
 
+test('editing a contract reorders its installments and keeps their payments', async ({ app }) => {
+  const installments = ['Plinth', 'Slab', 'Walls'].map((label) => ({ label, amountPaise: 3000000 }));
+  const { id: scheduleId } = await addContract(app, { installments });
+  await app.navigate('ScheduleDetail', { houseId, scheduleId });
+  await payAmount(app, 'Mark paid: Slab', '30,000');
+  await app.pressButton('Edit contract');
+  await app.getButton('Move up').last().click();
+  await app.getButton('Remove').first().click();
+  await app.pressButton('Save');
+  await expect(app.content).toContainText('2 installments₹60,000');
+  expect((await app.callService('getSchedule', scheduleId)).installments).toMatchObject([
+    { label: 'Walls', status: 'Due' },
+    { label: 'Slab', status: 'Paid' },
+  ]);
+});
+
+test('the proposed split can be changed, and a refund returns the excess', async ({ app }) => {
+  const { scheduleId } = await app.callService('createPurchase', { ...vendor, category: 'Steel', amountPaise: 800000 });
+  await app.navigate('PaymentForm', { houseId, scheduleId });
+  await app.fillInput('Amount', '10,000');
+  await app.pressButton('Change the split');
+  await app.pressButton('Category: Steel');
+  await app.pressButton('Fabrication');
+  await app.pressButton('Mark paid');
+  await enterBill(app, '2,000', 'Fabrication', /^This is a refund/);
+  await app.pressButton(/^Advance returned.*nothing owed/);
+  await expect(app.content).toContainText('Fabrication₹8,000');
+  expect(await app.callService('getSchedule', scheduleId)).toMatchObject({ pendingPaise: 0, excessPaise: 0 });
+});
+
 test('a completed house offers only paying, correcting, moving a date and settling', async ({ app }) => {
   const { id: scheduleId } = await addContract(app, { advancePaise: 100000 });
   await app.callService('completeHouse', { houseId });

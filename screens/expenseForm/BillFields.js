@@ -1,5 +1,6 @@
 // The fields that an expense and a purchase share. Children follow the vendor.
 import { useFormContext, useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import Column from '../../components/common/Column';
 import Row from '../../components/common/Row';
 import AttachmentField from '../../components/forms/AttachmentField';
@@ -15,12 +16,15 @@ import { EXPENSE_CATEGORIES, PAYMENT_MODES } from '../../features/expenses/const
 import { getRecentChoices } from '../../features/expenses/services/expenseSuggestions';
 import useLiveQuery from '../../hooks/useLiveQuery';
 
+const MIN_FULL_SIZE_WIDTH = 360;
 const PAID_LABELS = { amount: 'Amount', mode: 'Paid by', vendor: 'Paid to' };
 const REFUND_LABELS = { amount: 'Amount refunded', mode: 'Received by', vendor: 'Refunded by' };
 
 /** @param props.vendorProps Further props of the vendor's ContactField. */
 export default function BillFields({ houseId, isNew, isPayLater, vendorProps, children }) {
   const form = useFormContext();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_FULL_SIZE_WIDTH;
   const labels = useWatch({ name: 'isRefund' }) ? REFUND_LABELS : PAID_LABELS;
   const isSplit = useWatch({ name: 'parts', compute: (parts) => parts.length > 0 });
   const recentQuery = useLiveQuery(getRecentChoices, houseId);
@@ -51,12 +55,13 @@ export default function BillFields({ houseId, isNew, isPayLater, vendorProps, ch
       {!isPayLater && <ChoiceField name="mode" label={labels.mode} options={PAYMENT_MODES} />}
       <Column gap="sm">
         <Row isEqualWidth>
-          <DateField name="date" label="Date" />
+          <DateField name="date" label="Date" isCompact={isCompact} />
           <ContactField
             name="contactId"
             label={isPayLater ? 'Owed to' : labels.vendor}
             houseId={houseId}
             isRequired={isPayLater}
+            isCompact={isCompact}
             {...vendorProps}
           />
         </Row>

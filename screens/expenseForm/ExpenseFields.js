@@ -27,7 +27,7 @@ export default function ExpenseFields({ houseId, expenseId, isCorrection }) {
   const isNew = !expenseId;
   const vendorProps = isCorrection ? { isDisabled: true } : { onChange: () => setFormValues(form, UNANSWERED_LINK) };
 
-  // Pay later, Advance and Refund exclude each other. Only a payment that becomes or stops being an advance keeps its link.
+  // Pay later, Advance and Refund exclude each other. Only a change of Advance keeps the link to a schedule.
   function changeKind(fieldName, isOn) {
     const isLinkKept = fieldName === 'isAdvance' && scheduleId && !isRefund;
     const kinds = { isRefund: false, isPayLater: false, isAdvance: false, [fieldName]: isOn };

@@ -5,7 +5,10 @@ import { getHouse } from '../../houses/services/houseService';
 import { getOwedPaise } from '../../payments/services/dueQueries';
 import { getCostPerSqftPaise, getPercentUsed } from './budgetUsage';
 
-/** Returns `{ spentPaise, owedPaise, costPerSqftPaise, percentUsed }`; the last two are null without an area or budget. */
+/**
+ * Returns `{ spentPaise, owedPaise, costPerSqftPaise, percentUsed }`.
+ * The last two are null without an area or a budget.
+ */
 export function summarizeBudget(house, spentPaise, owedPaise) {
   return {
     spentPaise,

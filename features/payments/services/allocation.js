@@ -91,6 +91,7 @@ function getStatus({ outstandingPaise, dueDate }, today) {
 /**
  * Returns `{ totalPaise, advancePaise, paidPaise, pendingPaise, excessPaise, unscheduledPaise, nextDueDate,
  * installments }`.
+ *
  * totalPaise includes the adjustments, paidPaise excludes the advance, and excessPaise is what the vendor holds.
  * The installments are in fill order, each with status, outstandingPaise, paidPaise, paidDate, expenseIds (the
  * bills that pay it) and expenseId (the latest of them).

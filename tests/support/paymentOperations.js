@@ -86,8 +86,11 @@ export const PAYMENT_OPERATIONS = {
     model.expenses.push({ id, amountPaise });
   },
 
-  recordPayment: withItem('schedules', async (deps, model, { amountPaise, childIndex, isAlternative }, schedule) => {
-    const installmentId = isAlternative ? undefined : pickItem(schedule.installments, childIndex)?.id;
+  recordPayment: withItem('schedules', async (deps, model, input, schedule) => {
+    const { childIndex, isAlternative, isFullAmount } = input;
+    const installment = isAlternative ? undefined : pickItem(schedule.installments, childIndex);
+    const installmentId = installment?.id;
+    const amountPaise = installment && isFullAmount ? installment.amountPaise : input.amountPaise;
     const payment = { scheduleId: schedule.id, installmentId, amountPaise, date: toDate(deps, -childIndex) };
     model.expenses.push({ ...payment, id: (await recordPayment(deps, payment)).id });
   }),
@@ -174,6 +177,7 @@ export const operationArbitrary = fc.noBias(
     index: fc.nat(11),
     childIndex: fc.nat(11),
     isAlternative: fc.boolean(),
+    isFullAmount: fc.boolean(),
     amountPaise: amountArbitrary,
     dayOffset: dayOffsetArbitrary,
     installments: fc.array(fc.tuple(amountArbitrary, dayOffsetArbitrary), { maxLength: 4 }),

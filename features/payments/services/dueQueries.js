@@ -31,7 +31,7 @@ export async function listOwedByCategory(deps, houseId) {
  */
 export async function listOpenInstallments(deps, { houseId, maxDueDate = MAX_DATE } = {}) {
   const rows = [];
-  for (const schedule of await listSchedules(deps, { houseId, isPending: true, maxDueDate })) {
+  for (const schedule of await listSchedules(deps, { houseId, isPending: true, maxDueDate, isHistoryOmitted: true })) {
     schedule.installments.forEach((installment, index) => {
       const { id, dueDate, outstandingPaise, status } = installment;
       if (status === 'Paid' || dueDate === null || dueDate > maxDueDate) return;

@@ -10,7 +10,7 @@ import { listOpenInstallments, listOwedByCategory } from './dueQueries';
 import { listSchedules } from './scheduleQueries';
 import { getVendorStatement } from './vendorQueries';
 
-const sortIds = (rows) => rows.map((row) => row.id).sort();
+const mapOutstanding = (rows) => Object.fromEntries(rows.map((row) => [row.id, row.outstandingPaise]));
 
 it('agrees with a simple model after every create, pay, edit and delete', async () => {
   const deps = await createTestDeps();
@@ -37,7 +37,7 @@ it('agrees with a simple model after every create, pay, edit and delete', async 
     const expectedOpenRows = expectedSchedules
       .flatMap((row) => row.installments)
       .filter((row) => row.dueDate && row.outstandingPaise > 0);
-    expect(sortIds(await listOpenInstallments(deps))).toEqual(sortIds(expectedOpenRows));
+    expect(mapOutstanding(await listOpenInstallments(deps))).toEqual(mapOutstanding(expectedOpenRows));
 
     const { summary, entries } = await getVendorStatement(deps, { houseId, contactId: model.contactIds[0] });
     expect(entries.at(-1)?.balancePaise ?? 0).toBe(summary.owedPaise - summary.excessPaise);

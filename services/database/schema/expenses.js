@@ -31,6 +31,6 @@ CREATE INDEX expenses_category ON expenses (houseId, category, amountPaise);
 CREATE INDEX expenses_contactId ON expenses (contactId, houseId, date, groupId, amountPaise) WHERE contactId IS NOT NULL;
 CREATE INDEX expenses_scheduleId ON expenses (scheduleId, groupId, date, installmentId, isAdvance, mode, amountPaise)
   WHERE scheduleId IS NOT NULL;
-CREATE INDEX expenses_installmentId ON expenses (installmentId) WHERE installmentId IS NOT NULL;
+CREATE INDEX expenses_installmentId ON expenses (installmentId, amountPaise) WHERE installmentId IS NOT NULL;
 ${defineAttachmentOwner('expenseId', 'expenses')}
 `;

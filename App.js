@@ -16,6 +16,7 @@ import TextExtractionRunner from './features/documents/components/TextExtraction
 import LockGate from './features/lock/components/LockGate';
 import useLockStartup from './features/lock/hooks/useLockStartup';
 import useStartup from './hooks/useStartup';
+import ReminderRunner from './navigation/ReminderRunner';
 import RootNavigator from './navigation/RootNavigator';
 import DatabaseErrorScreen from './screens/DatabaseErrorScreen';
 
@@ -53,6 +54,7 @@ export default function App({ adapters }) {
                   <DatabaseErrorScreen error={error} onRetry={retry} />
                 )}
                 {deps && <TextExtractionRunner />}
+                {deps && <ReminderRunner />}
               </OverlayHost>
             </ErrorBoundary>
           </LockGate>

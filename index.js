@@ -3,6 +3,7 @@
 import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
 import createAppStateAdapter from './adapters/appState';
+import createAudioAdapter from './adapters/audio';
 import createBackButtonAdapter from './adapters/backButton';
 import createBiometricsAdapter from './adapters/biometrics';
 import createClockAdapter from './adapters/clock';
@@ -13,6 +14,7 @@ import createHapticsAdapter from './adapters/haptics';
 import createImagePickerAdapter from './adapters/imagePicker';
 import createImageProcessorAdapter from './adapters/imageProcessor';
 import createLinksAdapter from './adapters/links';
+import createNotificationsAdapter from './adapters/notifications';
 import createPdfViewAdapter from './adapters/pdfView';
 import createPreferencesAdapter from './adapters/preferences';
 import createPrinterAdapter from './adapters/printer';
@@ -45,6 +47,8 @@ const adapters = {
   biometrics: createBiometricsAdapter(),
   screenPrivacy: createScreenPrivacyAdapter(),
   directoryPicker: createDirectoryPickerAdapter(),
+  notifications: createNotificationsAdapter(),
+  audio: createAudioAdapter(),
 };
 
 registerRootComponent(() => <App adapters={adapters} />);

@@ -1,7 +1,5 @@
 // The tabs. Building and Home each have a stack, so that their dashboards keep the tab bar.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import InertView from '../components/common/InertView';
 import { ROUTES } from '../constants/routes';
 import { STACK_OPTIONS, Stack, renderScreens } from './stack';
 import TabBar from './TabBar';
@@ -26,18 +24,9 @@ function HomeStack() {
   return <Stack.Navigator screenOptions={STACK_OPTIONS}>{renderScreens(HOME_SCREENS)}</Stack.Navigator>;
 }
 
-// A tab that is not selected stays mounted, and must not take the keyboard focus.
-function TabScene({ children }) {
-  return <InertView isInert={!useIsFocused()}>{children}</InertView>;
-}
-
 export default function TabNavigator() {
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={(props) => <TabBar {...props} />}
-    >
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen
         name={ROUTES.buildingTab}
         component={BuildingStack}

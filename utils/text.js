@@ -1,11 +1,13 @@
 // Text normalization for search, and joining of display text.
 
-/** Returns text in NFKC and lower case, with format characters removed and white space collapsed. */
+/** Returns text in NFKC and lower case, with straight quotes, no format characters and collapsed white space. */
 export function normalizeSearchText(text) {
   return text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\p{Cf}/gu, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
     .replace(/\s+/g, ' ')
     .trim();
 }

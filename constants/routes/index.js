@@ -2,11 +2,13 @@
 import { BACKUP_ROUTES } from './backup';
 import { CALCULATOR_ROUTES } from './calculators';
 import { CORE_ROUTES } from './core';
+import { DIARY_ROUTES } from './diary';
 import { DOCUMENT_ROUTES } from './documents';
 import { EXPENSE_IMPORT_ROUTES } from './expenseImport';
 import { EXPENSE_ROUTES } from './expenses';
 import { HOME_ROUTES } from './home';
 import { LOCK_ROUTES } from './lock';
+import { MATERIAL_ROUTES } from './materials';
 import { PAYMENT_ROUTES } from './payments';
 import { PHOTO_ROUTES } from './photos';
 
@@ -21,4 +23,6 @@ export const ROUTES = {
   ...EXPENSE_IMPORT_ROUTES,
   ...BACKUP_ROUTES,
   ...LOCK_ROUTES,
+  ...DIARY_ROUTES,
+  ...MATERIAL_ROUTES,
 };

@@ -2,10 +2,12 @@
 import { completeHouse, createHouse } from '../../features/houses/services/houseService';
 import { runTransaction } from '../../services/database/transactions';
 import { addCalendarDays, getToday } from '../../utils/dates';
+import { generateDiary } from './diary';
 import { generateDocuments } from './documents';
 import { generateEstimates } from './estimates';
 import { generateExpenses } from './expenses';
 import { generateHomeRecords } from './home';
+import { generateMaterials } from './materials';
 import { generatePayments } from './payments';
 import { generatePhotos } from './photos';
 import { createRandom } from './random';
@@ -30,6 +32,8 @@ const CONSTRUCTION_GENERATORS = [
   generatePhotos,
   generateDocuments,
   generateEstimates,
+  generateDiary,
+  generateMaterials,
 ];
 
 /** Resolves to a site: `{ house, vendors, dates, scale, random, today, hasMedia }`. dates lists the build's days. */

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { openDeps } from '../../services/deps';
 import createNodeFiles from './nodeFiles';
 import createNodeImageProcessor from './nodeImageProcessor';
+import createNodeNotifications from './nodeNotifications';
 import createNodeSecureStore from './nodeSecureStore';
 import createNodeSqlite from './nodeSqlite';
 
@@ -20,6 +21,7 @@ export function createNodeAdapters({
     files,
     imageProcessor: createNodeImageProcessor(files),
     secureStore: createNodeSecureStore(path.join(dataDirectory, 'secureStore')),
+    notifications: createNodeNotifications(),
     sqlite: createNodeSqlite(path.join(dataDirectory, 'plinthbook.db')),
   };
 }

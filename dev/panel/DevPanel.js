@@ -6,6 +6,7 @@ import DemoDataSection from './DemoDataSection';
 import EventSection from './EventSection';
 import FailureSection from './FailureSection';
 import LockSection from './LockSection';
+import NotificationSection from './NotificationSection';
 
 export default function DevPanel() {
   return (
@@ -14,6 +15,7 @@ export default function DevPanel() {
       <ClockSection />
       <LockSection />
       <FailureSection />
+      <NotificationSection />
       <EventSection />
     </ScrollView>
   );

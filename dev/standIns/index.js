@@ -1,9 +1,11 @@
 // The adapters of the browser preview.
 import createPreferencesAdapter from '../../adapters/preferences';
+import { audio } from './audio';
 import { biometrics } from './biometrics';
 import { directoryPicker } from './directoryPicker';
 import { files } from './files';
 import { imageProcessor } from './imageProcessor';
+import { notifications } from './notifications';
 import { pdfView } from './pdfView';
 import { documentPicker, imagePicker } from './pickers';
 import { printer } from './printer';
@@ -33,4 +35,6 @@ export const adapters = {
   biometrics,
   screenPrivacy,
   directoryPicker,
+  notifications,
+  audio,
 };

@@ -2,11 +2,13 @@
 import { BACKUP_SCREENS } from './backup';
 import { CALCULATOR_SCREENS } from './calculators';
 import { CORE_SCREENS } from './core';
+import { DIARY_SCREENS } from './diary';
 import { DOCUMENT_SCREENS } from './documents';
 import { EXPENSE_IMPORT_SCREENS } from './expenseImport';
 import { EXPENSE_SCREENS } from './expenses';
 import { HOME_SCREENS } from './home';
 import { LOCK_SCREENS } from './lock';
+import { MATERIAL_SCREENS } from './materials';
 import { PAYMENT_SCREENS } from './payments';
 import { PHOTO_SCREENS } from './photos';
 
@@ -21,4 +23,6 @@ export const STACK_SCREENS = {
   ...EXPENSE_IMPORT_SCREENS,
   ...BACKUP_SCREENS,
   ...LOCK_SCREENS,
+  ...DIARY_SCREENS,
+  ...MATERIAL_SCREENS,
 };

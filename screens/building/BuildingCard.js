@@ -10,7 +10,7 @@ import HouseCard from '../../features/houses/components/HouseCard';
 import { useSummaryFormatter } from '../../hooks/usePreferences';
 import { formatCount } from '../../utils/numbers';
 
-export default function BuildingCard({ house, budget, overdueCount, onPress }) {
+export default function BuildingCard({ house, coverPath, budget, overdueCount, onPress }) {
   const formatSummary = useSummaryFormatter();
   const { spentPaise, percentUsed } = budget;
   const { color, tone } = BUDGET_LEVEL_STYLES[getBudgetLevel(spentPaise, house.budgetPaise)];
@@ -27,6 +27,7 @@ export default function BuildingCard({ house, budget, overdueCount, onPress }) {
   return (
     <HouseCard
       house={house}
+      coverPath={coverPath}
       onPress={onPress}
       footer={alerts.length > 0 && alerts.map((alert) => <Footnote key={alert.text} {...alert} />)}
     >

@@ -2,6 +2,7 @@
 import { getBudgetSummary } from '../../features/budget/services/budgetService';
 import { listHouses } from '../../features/houses/services/houseService';
 import { countOverdueInstallments } from '../../features/payments/services/dueQueries';
+import { getCoverPath } from '../../features/photos/services/photoSummaries';
 import { readSnapshot } from '../../services/database/transactions';
 
 export function listBuildingSummaries(deps) {
@@ -10,6 +11,7 @@ export function listBuildingSummaries(deps) {
     for (const house of await listHouses(deps, { isCompleted: false })) {
       summaries.push({
         house,
+        coverPath: await getCoverPath(deps, house.id),
         budget: await getBudgetSummary(deps, house.id),
         overdueCount: await countOverdueInstallments(deps, house.id),
       });

@@ -9,7 +9,7 @@ import { useSummaryFormatter } from '../../hooks/usePreferences';
 import useToday from '../../hooks/useToday';
 
 /** @param props An entry of listHomeSummaries. */
-export default function HomeCard({ house, runningCost, comingUp: [nextItem], onPress }) {
+export default function HomeCard({ house, coverPath, runningCost, comingUp: [nextItem], onPress }) {
   const formatSummary = useSummaryFormatter();
   const today = useToday();
   const footer = nextItem && (
@@ -21,7 +21,7 @@ export default function HomeCard({ house, runningCost, comingUp: [nextItem], onP
     </Row>
   );
   return (
-    <HouseCard house={house} footer={footer} onPress={onPress}>
+    <HouseCard house={house} coverPath={coverPath} footer={footer} onPress={onPress}>
       {runningCost.totalPaise > 0 && (
         <StatRow
           stats={[

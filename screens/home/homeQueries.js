@@ -6,6 +6,7 @@ import { mergeUpcomingItems } from '../../features/houses/services/homeScope';
 import { getHouse, listHouses } from '../../features/houses/services/houseService';
 import { listUpcomingAmcs } from '../../features/maintenance/services/amcService';
 import { listUpcomingServices } from '../../features/maintenance/services/maintenanceQueries';
+import { getCoverPath } from '../../features/photos/services/photoSummaries';
 import { listExpectedBills } from '../../features/utilityBills/services/expectedBills';
 import { listUnpaidBills } from '../../features/utilityBills/services/utilityBillQueries';
 import { listUpcomingWarranties } from '../../features/warranties/services/warrantyQueries';
@@ -81,8 +82,9 @@ export function getHomeSummary(deps, houseId) {
 export function listHomeSummaries(deps) {
   return readSnapshot(deps, async (deps) => {
     const summaries = [];
-    for (const house of await listHouses(deps, { isCompleted: true }))
-      summaries.push(await summarizeHome(deps, house, 1));
+    for (const house of await listHouses(deps, { isCompleted: true })) {
+      summaries.push({ ...(await summarizeHome(deps, house, 1)), coverPath: await getCoverPath(deps, house.id) });
+    }
     return summaries;
   });
 }

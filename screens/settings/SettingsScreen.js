@@ -9,6 +9,7 @@ import { ROUTES } from '../../constants/routes';
 import { useDeps } from '../../contexts/DepsContext';
 import BackupSettings from '../../features/backup/components/BackupSettings';
 import LockSettings from '../../features/lock/components/LockSettings';
+import ReminderSettings from '../../features/reminders/components/ReminderSettings';
 import { updatePreferences, usePreferences } from '../../hooks/usePreferences';
 
 const CURRENCY_DISPLAYS = [
@@ -24,6 +25,7 @@ export default function SettingsScreen({ navigation }) {
     <Screen kind="root" title="Settings">
       <BackupSettings />
       <LockSettings />
+      <ReminderSettings />
       <Section title="Display">
         <Card isList>
           <ListRow

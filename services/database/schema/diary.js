@@ -1,0 +1,3 @@
+// The site diary and wages.
+
+export const DIARY_SCHEMA = '';

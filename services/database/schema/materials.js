@@ -1,0 +1,3 @@
+// Materials, stock moves and deliveries.
+
+export const MATERIAL_SCHEMA = '';

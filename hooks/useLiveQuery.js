@@ -8,7 +8,7 @@ import { useDeps } from '../contexts/DepsContext';
  * that missed one. While it runs again, the previous data stays.
  * @param query A module-level function.
  * @param parameters JSON values; an undefined one arrives as null.
- * @returns `{ data, isLoading, error, reload }`.
+ * @returns `{ data, isLoading, error, reload, parametersJson }`; the last identifies the parameters of data.
  */
 export default function useLiveQuery(query, ...parameters) {
   const deps = useDeps();
@@ -29,7 +29,7 @@ export default function useLiveQuery(query, ...parameters) {
         isStale = false;
         try {
           const data = await query(deps, ...JSON.parse(parametersJson));
-          if (isActive) setResult({ data, isLoading: false, error: null });
+          if (isActive) setResult({ data, parametersJson, isLoading: false, error: null });
         } catch (error) {
           if (isActive) setResult({ data: undefined, isLoading: false, error });
         }

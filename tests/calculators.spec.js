@@ -1,4 +1,4 @@
-const { AxeBuilder } = require('@axe-core/playwright');
+const { expectAccessible } = require('./support/accessibility');
 const { expect, test } = require('./support/fixtures');
 
 // Calculator, input, typed text and a figure of the result.
@@ -67,8 +67,7 @@ test('shows an EMI of ₹12,668 and 10 yearly rows, with no serious accessibilit
   await expect(yearlyRows).toHaveCount(10);
   await expect(yearlyRows.last().getByRole('cell').last()).toHaveText('₹0');
 
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  await expectAccessible(page);
 
   await app.fillInput('Tenure', '30');
   await app.pressButton('Show all 30 years');

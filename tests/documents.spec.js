@@ -1,5 +1,5 @@
 const fs = require('node:fs');
-const { AxeBuilder } = require('@axe-core/playwright');
+const { expectAccessible } = require('./support/accessibility');
 const {
   SEARCH_LABEL,
   getViewerFrame,
@@ -15,11 +15,6 @@ let houseId;
 
 const createPageTexts = (pageCount) => Array.from({ length: pageCount }, (_, index) => `Clause ${index + 1}/A applies`);
 
-async function expectNoSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).exclude('iframe').analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
-
 test.beforeEach(async ({ app, page }) => {
   houseId = await openDocumentList(app, page);
 });
@@ -32,7 +27,7 @@ test('opens a search hit at its page, draws only nearby pages, and zooms', async
     /EC/,
     /plan/,
   ]);
-  await expectNoSeriousViolations(page);
+  await expectAccessible(page);
   await app.fillInput(SEARCH_LABEL, '41/a');
   await app.pressButton(/^Sale deed.*60 pages.*Page 41.*Clause 41\/A applies/);
 
@@ -41,7 +36,7 @@ test('opens a search hit at its page, draws only nearby pages, and zooms', async
   await expect(frame.locator('mark')).toBeInViewport();
   await expect(app.getInput('Page number')).toHaveValue('41');
   expect(await frame.locator('.page canvas').count()).toBeLessThan(8);
-  await expectNoSeriousViolations(page);
+  await expectAccessible(page);
 
   await frame.locator('[data-page-number="10"]').evaluate((element) => element.scrollIntoView());
   await expect(app.getInput('Page number')).toHaveValue('10');

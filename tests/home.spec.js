@@ -1,4 +1,4 @@
-const { AxeBuilder } = require('@axe-core/playwright');
+const { expectAccessible } = require('./support/accessibility');
 const { expect, test } = require('./support/homeFixtures');
 
 const OVERDUE_SERVICE = { category: 'Plumbing', date: '2026-10-01', nextServiceDate: '2027-01-01', costPaise: 50_000 };
@@ -123,20 +123,19 @@ test('the construction record opens read-only', async ({ app }) => {
 });
 
 test('the dashboard and its lists have no serious accessibility violation', async ({ app, page }) => {
-  async function expectAccessible(expectedText) {
+  async function expectAccessibleScreen(expectedText) {
     await expect(app.content).toContainText(expectedText);
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+    await expectAccessible(page);
   }
 
   await app.loadDemoData({ hasMedia: false });
   await app.pressButton('Back');
   await app.pressButton(/Thirunagar/);
-  await expectAccessible('Coming up');
+  await expectAccessibleScreen('Coming up');
   const expectedTexts = { Maintenance: 'Next services', 'Utility bills': 'Billed', Warranties: 'Today' };
   for (const [tileName, expectedText] of Object.entries(expectedTexts)) {
     await app.pressButton(tileName);
-    await expectAccessible(expectedText);
+    await expectAccessibleScreen(expectedText);
     await app.pressButton('Back');
   }
 });

@@ -1,4 +1,4 @@
-const { default: AxeBuilder } = require('@axe-core/playwright');
+const { expectAccessible } = require('./support/accessibility');
 const { expect, test } = require('./support/fixtures');
 const { createJpegFile } = require('./support/testImages');
 
@@ -126,8 +126,7 @@ test('the slider ends where it is dragged, and both photos zoom together', async
   await expect(slider).toHaveAttribute('aria-valuenow', '0');
   await slider.press('ArrowRight');
   await expect(slider).toHaveAttribute('aria-valuenow', '10');
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  await expectAccessible(page);
 
   await pinchOpen(page, getX(60), centerY);
   await expect.poll(() => getWidth(leftImage)).toBeGreaterThan(2 * frame.width);

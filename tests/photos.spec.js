@@ -1,13 +1,8 @@
-const { default: AxeBuilder } = require('@axe-core/playwright');
+const { expectAccessible } = require('./support/accessibility');
 const { expect, test } = require('./support/fixtures');
 const { createJpegFile } = require('./support/testImages');
 
 const listPhotos = async (app, houseId) => (await app.callService('listPhotos', { houseId })).rows;
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
 
 test.describe('a house under construction', () => {
   let houseId;

@@ -2,6 +2,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS, SIZES, SPACING } from '../../constants/theme';
+import useListScrollReset from '../../hooks/useListScrollReset';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import QueryStatus from './QueryStatus';
@@ -38,6 +39,7 @@ export default function RecordList({
   onAdd,
   ...screenProps
 }) {
+  const listRef = useListScrollReset(query);
   const pendingQuery = headerQueries.find((headerQuery) => headerQuery.data === undefined);
 
   function renderItem({ item: row, index }) {
@@ -63,6 +65,7 @@ export default function RecordList({
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       {rows && !pendingQuery ? (
         <FlashList
+          ref={listRef}
           data={rows}
           renderItem={renderItem}
           keyExtractor={getRowKey}

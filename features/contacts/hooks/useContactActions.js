@@ -24,11 +24,10 @@ export default function useContactActions(houseId) {
   }
 
   return {
-    // iOS also rejects when the owner cancels its call prompt, so this message is not worded as an error.
     callContact: (contact) =>
       openLink(contact, buildCallUrl(contact.phone), {
         appName: 'The phone',
-        failureMessage: `No call was made to ${contact.phone}`,
+        failureMessage: `This phone could not call ${contact.phone}`,
       }),
     messageContact: (contact, message) =>
       openLink(contact, buildWhatsAppUrl(contact.phone, message), {

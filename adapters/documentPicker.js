@@ -2,11 +2,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
+import { PICKED_FILE_DIRECTORY } from '../constants/storage';
 import { AppError } from '../utils/errors';
+import { assertFreeSpace } from '../utils/freeSpace';
 import { joinUri } from '../utils/paths';
+import { translateLauncherError } from './launcherErrors';
 
 /** A `content://` provider that reports size 0 copies nothing and still resolves, so the copy's size is checked. */
 async function copyToCache(files, asset, targetUri) {
+  assertFreeSpace(await files.getFreeByteCount(), asset.size ?? 0);
   await files.copy(asset.uri, targetUri);
   const byteCount = await files.getSize(targetUri);
   if (!byteCount || byteCount < (asset.size ?? 0)) {
@@ -27,8 +31,8 @@ export default function createDocumentPickerAdapter(files) {
         type: mimeType,
         multiple: isMultiple,
         copyToCacheDirectory: isCopiedByPicker,
-      });
-      const directoryUri = joinUri(files.cacheDirectoryUri, `DocumentPicker/${createUuid()}`);
+      }).catch((error) => Promise.reject(translateLauncherError(error)));
+      const directoryUri = joinUri(files.cacheDirectoryUri, `${PICKED_FILE_DIRECTORY}/${createUuid()}`);
       const documents = [];
       try {
         for (const [index, asset] of (assets ?? []).entries()) {

@@ -1,18 +1,14 @@
-// The database file on the phone.
-import { File, Paths } from 'expo-file-system';
+// The database files on the phone.
+import { DATABASE_NAME } from '../constants/storage';
+import { joinUri } from '../utils/paths';
+import { createDatabaseFileMethods } from './databaseFiles';
+import createFilesAdapter from './files';
 import { openSqliteConnection } from './sqliteConnection';
 
-const DATABASE_NAME = 'plinthbook.db';
-
 export default function createSqliteAdapter() {
+  const files = createFilesAdapter();
   return {
-    openConnection: () => openSqliteConnection(DATABASE_NAME),
-
-    /** Resolves to the URIs of the closed database and, if it has one, its write-ahead log. */
-    listDatabaseFiles: async () =>
-      [DATABASE_NAME, `${DATABASE_NAME}-wal`]
-        .map((fileName) => new File(Paths.document, 'SQLite', fileName))
-        .filter((file) => file.exists)
-        .map((file) => file.uri),
+    openConnection: (databaseName = DATABASE_NAME) => openSqliteConnection(databaseName),
+    ...createDatabaseFileMethods(files, joinUri(files.documentDirectoryUri, 'SQLite')),
   };
 }

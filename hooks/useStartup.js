@@ -2,13 +2,16 @@
 import { useEffect, useReducer, useState } from 'react';
 import { getSharedDeps } from '../services/deps';
 import { listDraftRoutes } from '../services/drafts';
-import { deleteExportFiles } from '../services/exportFiles';
+import { deleteExportFiles, deletePickedFiles } from '../services/exportFiles';
 import { loadPreferences } from './usePreferences';
 
 async function startApp(adapters) {
+  // This comes first, because a leftover backup can occupy the space that opening the database needs.
+  await Promise.all([deleteExportFiles(adapters), deletePickedFiles(adapters)]).catch((error) =>
+    console.warn('Deleting temporary files failed', error),
+  );
   try {
     const [deps] = await Promise.all([getSharedDeps(adapters), loadPreferences(adapters)]);
-    deleteExportFiles(deps).catch((error) => console.warn('deleteExportFiles failed', error));
     return { deps, draftRoutes: await listDraftRoutes(deps) };
   } catch (error) {
     return { error };

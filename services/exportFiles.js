@@ -1,4 +1,5 @@
 // Temporary files for the share sheet. The receiving app may read one later, so they are deleted on the next launch.
+import { PICKED_FILE_DIRECTORY } from '../constants/storage';
 import { AppError } from '../utils/errors';
 import { buildFileName, joinUri } from '../utils/paths';
 import { getMediaUri } from './attachments/mediaFiles';
@@ -24,4 +25,9 @@ export async function shareAttachment(deps, { path, mimeType }, title) {
 
 export function deleteExportFiles(deps) {
   return deps.files.remove(joinUri(deps.files.cacheDirectoryUri, EXPORT_DIRECTORY));
+}
+
+/** Deletes the file picker's copies, which remain if the process ends during an import. */
+export function deletePickedFiles(deps) {
+  return deps.files.remove(joinUri(deps.files.cacheDirectoryUri, PICKED_FILE_DIRECTORY));
 }

@@ -27,9 +27,9 @@ export default function createNodeFiles(dataDirectory) {
       fs.copyFileSync(fileURLToPath(sourceUri), prepareTargetPath(targetUri), fs.constants.COPYFILE_EXCL),
 
     async move(sourceUri, targetUri) {
-      // Unlike rename, link fails on an existing target, as the device adapter does.
-      fs.linkSync(fileURLToPath(sourceUri), prepareTargetPath(targetUri));
-      fs.unlinkSync(fileURLToPath(sourceUri));
+      const targetPath = prepareTargetPath(targetUri);
+      if (fs.existsSync(targetPath)) throw new Error(`EEXIST: ${targetUri} already exists`);
+      fs.renameSync(fileURLToPath(sourceUri), targetPath);
     },
 
     remove: async (uri) => fs.rmSync(fileURLToPath(uri), { recursive: true, force: true }),

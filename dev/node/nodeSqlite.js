@@ -1,7 +1,10 @@
 // SQLite for Node, on node-sqlite3-wasm.
 import fs from 'node:fs';
+import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import nodeSqlite from 'node-sqlite3-wasm';
+import { createDatabaseFileMethods } from '../../adapters/databaseFiles';
+import createNodeFiles from './nodeFiles';
 
 /** The library survives a killed process only in WAL mode, which needs exclusive locking and no stale lock. */
 function openDatabase(databasePath) {
@@ -20,9 +23,10 @@ function openDatabase(databasePath) {
 }
 
 export default function createNodeSqlite(databasePath) {
+  const directory = path.dirname(databasePath);
   return {
-    async openConnection() {
-      const database = openDatabase(databasePath);
+    async openConnection(databaseName = path.basename(databasePath)) {
+      const database = openDatabase(path.join(directory, databaseName));
       return {
         executeScript: async (script) => database.exec(script),
         run: async (source, parameters) => ({ changes: database.run(source, parameters).changes }),
@@ -34,7 +38,6 @@ export default function createNodeSqlite(databasePath) {
       };
     },
 
-    listDatabaseFiles: async () =>
-      [databasePath, `${databasePath}-wal`].filter(fs.existsSync).map((filePath) => pathToFileURL(filePath).href),
+    ...createDatabaseFileMethods(createNodeFiles(directory), pathToFileURL(directory).href),
   };
 }

@@ -1,12 +1,13 @@
 // The browser build of expo-sqlite, which keeps the database in the origin private file system.
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { openSqliteConnection } from '../../adapters/sqliteConnection';
+import { DATABASE_NAME } from '../../constants/storage';
 import { AppError } from '../../utils/errors';
 import { joinUri } from '../../utils/paths';
 import { assertDiskNotFull } from './deviceStore';
 import { files } from './files';
 
-const DATABASE_NAME = 'plinthbook.db';
+const FILE_NAMES_KEY = 'databaseFileNames';
 const TAB_LOCK_TIMEOUT_MS = 3000;
 
 let hasTabLock = false;
@@ -28,10 +29,24 @@ async function acquireTabLock() {
   });
 }
 
+/** The browser build cannot rename a file, so a map from database name to file name stands in for the directory. */
+function readFileNames() {
+  return JSON.parse(localStorage.getItem(FILE_NAMES_KEY)) ?? { [DATABASE_NAME]: DATABASE_NAME };
+}
+
+function updateFileNames(changes) {
+  localStorage.setItem(FILE_NAMES_KEY, JSON.stringify({ ...readFileNames(), ...changes }));
+}
+
+function resolveFileName(databaseName) {
+  if (!readFileNames()[databaseName]) updateFileNames({ [databaseName]: `${crypto.randomUUID()}.db` });
+  return readFileNames()[databaseName];
+}
+
 export const sqlite = {
-  async openConnection() {
+  async openConnection(databaseName = DATABASE_NAME) {
     await acquireTabLock();
-    const connection = await openSqliteConnection(DATABASE_NAME);
+    const connection = await openSqliteConnection(resolveFileName(databaseName));
     return {
       ...connection,
       async run(source, parameters) {
@@ -41,9 +56,23 @@ export const sqlite = {
     };
   },
 
+  async hasDatabase(databaseName) {
+    await acquireTabLock();
+    return databaseName in readFileNames();
+  },
+
+  async renameDatabase(sourceName, targetName) {
+    updateFileNames({ [targetName]: readFileNames()[sourceName], [sourceName]: undefined });
+  },
+
+  async deleteDatabase(databaseName) {
+    if (await sqlite.hasDatabase(databaseName)) await deleteDatabaseAsync(resolveFileName(databaseName));
+    updateFileNames({ [databaseName]: undefined });
+  },
+
   async listDatabaseFiles() {
     const uri = joinUri(files.cacheDirectoryUri, DATABASE_NAME);
-    const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+    const database = await openDatabaseAsync(resolveFileName(DATABASE_NAME), { useNewConnection: true });
     try {
       await files.writeBytes(uri, await database.serializeAsync());
     } finally {

@@ -6,9 +6,17 @@ import { buildValueList } from '../database/queries';
 
 const DELETION_BATCH_SIZE = 100;
 
+// Each restore extracts into a new directory whose name has this prefix.
+export const RESTORED_MEDIA_PREFIX = 'media-';
+
 /** Returns the `media` member of deps. A restore assigns directoryName after its commit. */
 export function createMediaState(directoryName) {
-  return { directoryName, deletionPauseCount: 0, enqueueDeletion: createTaskQueue() };
+  return {
+    directoryName,
+    deletionPauseCount: 0,
+    enqueueDeletion: createTaskQueue(),
+    enqueueBackupTask: createTaskQueue(),
+  };
 }
 
 /** Returns the URI of mediaPath, the `path` or `thumbnailPath` of an attachment. */

@@ -35,6 +35,12 @@ export function createDatabase(connection) {
   const enqueue = createTaskQueue();
   const changeEmitter = createEmitter();
   const commitHooks = [];
+  let commitCount = 0;
+
+  function notifySubscribers(change) {
+    if (change.isCommit) commitCount += 1;
+    changeEmitter.emit(change);
+  }
 
   /** Runs callback(handle) as one queue entry. A nested runExclusive on the handle joins that entry. */
   function runExclusive(callback) {
@@ -65,7 +71,9 @@ export function createDatabase(connection) {
     isExclusive: false,
     runExclusive,
     subscribe: changeEmitter.subscribe,
-    notifySubscribers: changeEmitter.emit,
+    notifySubscribers,
+    /** Returns the number of commits that were published since the database was opened. */
+    getCommitCount: () => commitCount,
     addCommitHook: (hook) => commitHooks.push(hook),
     runCommitHooks: () => Promise.all(commitHooks.map((hook) => hook())),
     close: () => enqueue(() => connection.close()),

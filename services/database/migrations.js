@@ -20,11 +20,12 @@ export async function applyMigrations(handle, migrations, fromVersion, toVersion
 /**
  * Runs callback in a transaction with foreign keys off, and checks them before the commit.
  * With foreign keys on, rebuilding a table would delete all of its child rows.
+ * @param onCommit Runs directly after the commit, before any other statement can fail.
  */
-export async function runSchemaTransaction(handle, callback) {
+export async function runSchemaTransaction(handle, callback, onCommit) {
   await handle.executeScript('PRAGMA foreign_keys = OFF');
   try {
-    return await runAtomically(handle, async () => {
+    const committedResult = await runAtomically(handle, async () => {
       const result = await callback();
       const violation = await handle.getFirst(sql`SELECT * FROM pragma_foreign_key_check LIMIT 1`);
       if (violation) {
@@ -32,8 +33,12 @@ export async function runSchemaTransaction(handle, callback) {
       }
       return result;
     });
+    onCommit?.();
+    return committedResult;
   } finally {
-    await handle.executeScript('PRAGMA foreign_keys = ON');
+    // A connection without foreign keys would skip every later cascade, so a failure is retried.
+    const enableForeignKeys = () => handle.executeScript('PRAGMA foreign_keys = ON');
+    await enableForeignKeys().catch(enableForeignKeys);
   }
 }
 

@@ -61,7 +61,8 @@ class File extends FileSystemEntry {
   }
 
   copy(target) {
-    return fs.promises.copyFile(this.filePath, target.filePath, fs.constants.COPYFILE_EXCL);
+    const targetFile = target instanceof Directory ? new File(target, this.uri.split('/').at(-1)) : target;
+    return fs.promises.copyFile(this.filePath, targetFile.filePath, fs.constants.COPYFILE_EXCL);
   }
 
   async move(target) {

@@ -16,9 +16,16 @@ export default function DatabaseErrorScreen({ error, onRetry }) {
     }
   }
 
+  async function restoreFromBackup() {
+    // App.js imports this screen, and a top-level import would evaluate zip.js on every launch.
+    const { showRecoveryDialogs } = require('../features/backup/components/restoreDialogs');
+    if (await showRecoveryDialogs(deps)) onRetry();
+  }
+
   return (
     <FailurePage title="Your records could not be opened" message={`${reason} Nothing has been deleted.`}>
       <Button label="Try again" onPress={onRetry} />
+      <Button variant="secondary" icon="archive-outline" label="Restore from a backup" onPress={restoreFromBackup} />
       <Button variant="secondary" icon="share-outline" label="Share the records file" onPress={shareDatabaseFiles} />
     </FailurePage>
   );

@@ -3,4 +3,5 @@
 export const BACKUP_ROUTES = {
   backupExport: 'BackupExport',
   backupImport: 'BackupImport',
+  backupRestored: 'BackupRestored', // manifest, counts
 };

@@ -1,0 +1,91 @@
+// Installations and archives for the backup tests.
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import JSZip from 'jszip';
+import sql, { raw } from 'sql-template-tag';
+import { generateDemoData } from '../../dev/demoData';
+import { createNodeAdapters } from '../../dev/node/createNodeDeps';
+import { listBackupTables } from '../../features/backup/services/backupTables';
+import { exportBackup } from '../../features/backup/services/exportBackup';
+import { DEVICE_TABLES } from '../../services/database/schema';
+import { runTransaction } from '../../services/database/transactions';
+import { joinUri } from '../../utils/paths';
+import { interceptAdapters } from './callInterceptor';
+import { createTemporaryDirectory, createTestDeps, dumpTables, listStoredFiles } from './testDeps';
+
+const SAMPLE_ROW_COUNT = 1;
+
+/** Returns the statement that deletes the rows of table that are neither among its first ones nor referred to. */
+function buildSampleDeletion({ name, keyNames }, foreignKeys) {
+  const conditions = foreignKeys
+    .filter((key) => key.parent === name)
+    .map(({ child, from, to }) => `("${to}" IN (SELECT "${from}" FROM "${child}")) IS NOT TRUE`);
+  conditions.push(
+    `(${keyNames}) NOT IN (SELECT ${keyNames} FROM "${name}" ORDER BY ${keyNames} LIMIT ${SAMPLE_ROW_COUNT})`,
+  );
+  return raw(`DELETE FROM "${name}" WHERE ${conditions.join(' AND ')}`);
+}
+
+/** Reduces every table to a few rows, for tests that restore hundreds of times. */
+async function reduceToSample(deps) {
+  const tables = await listBackupTables(deps);
+  const foreignKeys = await deps.database.getAll(sql`
+    SELECT name AS child, "table" AS parent, "from", "to" FROM sqlite_schema, pragma_foreign_key_list(name)`);
+  await runTransaction(deps, async ({ database }) => {
+    let deletedRowCount;
+    do {
+      deletedRowCount = 0;
+      for (const table of tables)
+        deletedRowCount += (await database.run(buildSampleDeletion(table, foreignKeys))).changes;
+    } while (deletedRowCount > 0);
+  });
+}
+
+/** Resolves to `{ tables, files }`: all rows except the device's, and a hash of every stored file by its path. */
+export async function readContent(deps) {
+  const tables = await dumpTables(deps);
+  for (const tableName of DEVICE_TABLES) delete tables[tableName];
+  const files = listStoredFiles(deps).map((path) => {
+    const bytes = fs.readFileSync(fileURLToPath(joinUri(deps.files.documentDirectoryUri, path)));
+    return [path.replace(`${deps.media.directoryName}/`, ''), createHash('sha256').update(bytes).digest('hex')];
+  });
+  return { tables, files: Object.fromEntries(files) };
+}
+
+/** Resolves to `{ deps, dataDirectory, content }` with demo data. options.isSample keeps a few rows per table. */
+export async function createDemoInstallation({ seed = 1, isSample = false } = {}) {
+  const dataDirectory = createTemporaryDirectory();
+  const deps = await createTestDeps({ dataDirectory });
+  await generateDemoData(deps, { seed });
+  if (isSample) await reduceToSample(deps);
+  const content = await readContent(deps);
+  expect(Object.keys(content.files).length).toBeGreaterThan(0);
+  return { deps, dataDirectory, content };
+}
+
+/** Like createDemoInstallation, with the result of exportBackup and the bytes of its file. */
+export async function createDemoBackup(options) {
+  const installation = await createDemoInstallation(options);
+  const backup = await exportBackup(installation.deps);
+  return { ...installation, ...backup, bytes: fs.readFileSync(fileURLToPath(backup.uri)) };
+}
+
+/** Resolves to the bytes of a copy of the zip after editZip(zip), with valid checksums. */
+export async function editArchive(bytes, editZip) {
+  const zip = await JSZip.loadAsync(bytes);
+  await editZip(zip);
+  return zip.generateAsync({ type: 'nodebuffer' });
+}
+
+/** Copies the closed installation in templateDirectory, and returns `{ adapters, dataDirectory, interceptor }`. */
+export function copyInstallation(templateDirectory) {
+  const dataDirectory = createTemporaryDirectory();
+  fs.cpSync(templateDirectory, dataDirectory, { recursive: true });
+  const interceptor = {};
+  return {
+    adapters: interceptAdapters(createNodeAdapters({ dataDirectory }), interceptor),
+    dataDirectory,
+    interceptor,
+  };
+}

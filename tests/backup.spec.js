@@ -118,9 +118,18 @@ test('an export on a full phone says how much space it needs', async ({ app }) =
 });
 
 // The browser has the phone's version of SQLite, which formats and parses doubles less exactly than the one in Jest.
-test('doubles survive a backup exactly', async ({ app }) => {
-  const expectedAreas = [0.1 + 0.2, 2400 / 7, 435.6 * 5.5, 1e-7 / 3, 99999999.99999999];
-  for (const plotAreaSqft of expectedAreas) await app.callService('createHouse', { name: 'House', plotAreaSqft });
+test('doubles survive a backup exactly', async ({ app, page }) => {
+  const expectedAreas = Array.from({ length: 30 }, (_, index) => Math.PI ** (index - 14));
+  const ids = [];
+  while (ids.length < expectedAreas.length) ids.push((await app.callService('createHouse', { name: 'House' })).id);
+  await page.evaluate(
+    async (valueLists) => {
+      const { database } = await window.plinthbook.getDeps();
+      const sql = 'UPDATE houses SET plotAreaSqft = ? WHERE id = ?';
+      for (const values of valueLists) await database.runExclusive((handle) => handle.run({ sql, values }));
+    },
+    ids.map((id, index) => [expectedAreas[index], id]),
+  );
   await app.callService('restoreBackup', await app.callService('exportBackup'));
   const houses = await app.callService('listHouses', { isCompleted: false });
   expect(houses.map((house) => house.plotAreaSqft).sort()).toEqual(expectedAreas.sort());

@@ -3,31 +3,35 @@ import { runWithFileDeletionPaused } from '../../../services/attachments/mediaFi
 import { yieldToEventLoop } from '../../../utils/async';
 import { assertNotCancelled } from '../../../utils/errors';
 
-// A yield costs a frame on a phone, so it is timed and not done per chunk.
-const YIELD_INTERVAL_MS = 80;
+// A yield can cost a whole frame, so the interval between yields follows the duration of the last one.
+const WORK_TO_YIELD_RATIO = 6;
+const MAX_YIELD_INTERVAL_MS = 80;
 
-function createProgress({ reportProgress, signal }) {
-  let phase;
-  let lastYieldTimeMs = performance.now();
+function createProgress({ phaseCount, reportProgress, signal }) {
+  let phase = { number: 0 };
+  let nextYieldTimeMs = 0;
 
   function reportPhase() {
     const percent = Math.min(100, Math.floor((100 * phase.completedCount) / Math.max(1, phase.totalCount)));
-    reportProgress?.({ completedCount: percent, totalCount: 100, label: `${phase.label} · ${percent}%` });
+    const label = `${phase.label} · step ${phase.number} of ${phaseCount}`;
+    reportProgress?.({ completedCount: percent, totalCount: 100, label });
   }
 
   return {
     startPhase(label, totalCount) {
-      phase = { label, totalCount, completedCount: 0 };
+      phase = { number: phase.number + 1, label, totalCount, completedCount: 0 };
       reportPhase();
     },
 
     /** @throws {CancelledError} If signal is aborted. */
     async advancePhase(count) {
       phase.completedCount += count;
-      if (performance.now() - lastYieldTimeMs >= YIELD_INTERVAL_MS) {
+      const timeMs = performance.now();
+      if (timeMs >= nextYieldTimeMs) {
         reportPhase();
         await yieldToEventLoop();
-        lastYieldTimeMs = performance.now();
+        const resumeTimeMs = performance.now();
+        nextYieldTimeMs = resumeTimeMs + Math.min(MAX_YIELD_INTERVAL_MS, (resumeTimeMs - timeMs) * WORK_TO_YIELD_RATIO);
       }
       assertNotCancelled(signal);
     },
@@ -36,7 +40,7 @@ function createProgress({ reportProgress, signal }) {
 
 /**
  * Runs task(progress) after any earlier export or restore, while no media file is deleted.
- * @param options `{ reportProgress, signal }` of runLongTask; both are optional.
+ * @param options `{ phaseCount }`, and optionally the `reportProgress` and `signal` of runLongTask.
  */
 export function runBackupTask(deps, options, task) {
   return deps.media.enqueueBackupTask(() => runWithFileDeletionPaused(deps, () => task(createProgress(options))));

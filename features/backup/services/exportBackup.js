@@ -113,7 +113,7 @@ async function verifyArchive(deps, uri, progress) {
  * whose file is not on the phone; their rows are backed up.
  */
 export function exportBackup(deps, options = {}) {
-  return runBackupTask(deps, options, async (progress) => {
+  return runBackupTask(deps, { ...options, phaseCount: 4 }, async (progress) => {
     const timestamp = dayjs(deps.clock.getCurrentTime()).format('YYYY-MM-DD-HHmmss');
     const uri = createExportUri(deps, `Plinthbook-backup-${timestamp}.zip`);
     try {

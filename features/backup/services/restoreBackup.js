@@ -12,7 +12,7 @@ import { InvalidBackupError } from './backupErrors';
 import { recordBackup } from './backupStatus';
 import { runBackupTask } from './backupTask';
 import { rebuildDatabase } from './rebuildDatabase';
-import { readZipEntry } from './zipFiles';
+import { extractZipEntry } from './zipFiles';
 
 // The rows and their indexes are written twice: to the write-ahead log, and then to the database file.
 const DATABASE_BYTES_PER_TABLE_BYTE = 3;
@@ -38,19 +38,10 @@ function queueDirectoryDeletion(deps, directoryName) {
 
 function extractMedia(deps, archive, directoryName, progress) {
   progress.startPhase('Restoring pictures and files', archive.mediaByteCount);
-  return archive.visitMediaEntries(async (entry, mediaPath) => {
-    const writer = await deps.files.openWriter(
-      joinUri(deps.files.documentDirectoryUri, `${directoryName}/${mediaPath}`),
-    );
-    try {
-      await readZipEntry(entry, async (bytes) => {
-        await writer.write(bytes);
-        await progress.advancePhase(bytes.length);
-      });
-    } finally {
-      await writer.close();
-    }
-  });
+  const directoryUri = joinUri(deps.files.documentDirectoryUri, directoryName);
+  return archive.visitMediaEntries((entry, mediaPath) =>
+    extractZipEntry(deps, entry, joinUri(directoryUri, mediaPath), progress.advancePhase),
+  );
 }
 
 /** One commit switches the rows, the media directory, and which of the two directories is queued for deletion. */
@@ -93,7 +84,7 @@ export function inspectBackup(deps, { uri }) {
  * @throws {InvalidBackupError} If the file is not an intact backup that this app can restore.
  */
 export function restoreBackup(deps, { uri, ...options }) {
-  return runBackupTask(deps, options, (progress) =>
+  return runBackupTask(deps, { ...options, phaseCount: 3 }, (progress) =>
     openBackupArchive(deps, uri, async (archive) => {
       await assertArchiveFits(deps, archive);
       progress.startPhase('Checking the backup', archive.tableByteCount);

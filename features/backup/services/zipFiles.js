@@ -12,7 +12,10 @@ import {
 import { AppError } from '../../../utils/errors';
 import { InvalidBackupError } from './backupErrors';
 
-configure({ useWebWorkers: false, useCompressionStream: false });
+// The largest size that the files adapter allows. zip.js copies each chunk of an entry that is larger than one chunk.
+const CHUNK_BYTES = 1024 * 1024;
+
+configure({ chunkSize: CHUNK_BYTES, useWebWorkers: false, useCompressionStream: false });
 
 const READER_OPTIONS = { checkCrc32: true, checkLocalFilename: true };
 const ZIP_SIGNATURE = 'PK';
@@ -36,12 +39,12 @@ class ChunkReader extends Reader {
   }
 }
 
+/** Resolves to the result of callback(handle) and closes handle. An error of callback takes precedence. */
 async function runWithHandle(handle, callback) {
-  try {
-    return await callback(handle);
-  } finally {
-    await handle.close();
-  }
+  const outcomes = [...(await Promise.allSettled([callback(handle)])), ...(await Promise.allSettled([handle.close()]))];
+  const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+  if (failure) throw failure.reason;
+  return outcomes[0].value;
 }
 
 /** Creates an uncompressed zip at uri and resolves to the result of addEntries({ addChunks, addFile }). */
@@ -65,7 +68,7 @@ export async function writeZipFile(deps, uri, addEntries) {
 
     /** @param onChunk Is awaited with the length of each chunk. */
     async function addFile(path, sourceUri, onChunk) {
-      await runWithHandle(await deps.files.openReader(sourceUri), (input) => {
+      await runWithHandle(await deps.files.openReader(sourceUri), async (input) => {
         async function readChunk(offset, length) {
           await onChunk(length);
           return input.read(offset, length);
@@ -135,6 +138,16 @@ export async function readZipEntry(entry, consumeChunk) {
     await pendingChunk;
     throw translateZipError(error);
   }
+}
+
+/** Writes the content of entry to targetUri, and awaits onChunk with the length of each chunk. */
+export async function extractZipEntry(deps, entry, targetUri, onChunk) {
+  await runWithHandle(await deps.files.openWriter(targetUri), (output) =>
+    readZipEntry(entry, async (bytes) => {
+      await output.write(bytes);
+      await onChunk(bytes.length);
+    }),
+  );
 }
 
 /** Like readZipEntry, for UTF-8 text. */

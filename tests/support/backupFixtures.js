@@ -1,6 +1,7 @@
 // Installations and archives for the backup tests.
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
+import os from 'node:os';
 import { fileURLToPath } from 'node:url';
 import JSZip from 'jszip';
 import sql, { raw } from 'sql-template-tag';
@@ -15,6 +16,11 @@ import { interceptAdapters } from './callInterceptor';
 import { createTemporaryDirectory, createTestDeps, dumpTables, listStoredFiles } from './testDeps';
 
 const SAMPLE_ROW_COUNT = 1;
+
+// Each kind of installation is generated once per test file, and then copied.
+const templateRoot = fs.mkdtempSync(`${os.tmpdir()}/plinthbook-templates-`);
+
+afterAll(() => fs.rmSync(templateRoot, { recursive: true }));
 
 /** Returns the statement that deletes the rows of table that are neither among its first ones nor referred to. */
 function buildSampleDeletion({ name, keyNames }, foreignKeys) {
@@ -53,12 +59,22 @@ export async function readContent(deps) {
   return { tables, files: Object.fromEntries(files) };
 }
 
+async function getTemplateDirectory(seed, isSample) {
+  const dataDirectory = `${templateRoot}/${seed}-${isSample}`;
+  if (!fs.existsSync(dataDirectory)) {
+    const deps = await createTestDeps({ dataDirectory });
+    await generateDemoData(deps, { seed });
+    if (isSample) await reduceToSample(deps);
+    await deps.database.close();
+  }
+  return dataDirectory;
+}
+
 /** Resolves to `{ deps, dataDirectory, content }` with demo data. options.isSample keeps a few rows per table. */
 export async function createDemoInstallation({ seed = 1, isSample = false } = {}) {
   const dataDirectory = createTemporaryDirectory();
+  fs.cpSync(await getTemplateDirectory(seed, isSample), dataDirectory, { recursive: true });
   const deps = await createTestDeps({ dataDirectory });
-  await generateDemoData(deps, { seed });
-  if (isSample) await reduceToSample(deps);
   const content = await readContent(deps);
   expect(Object.keys(content.files).length).toBeGreaterThan(0);
   return { deps, dataDirectory, content };

@@ -17,7 +17,8 @@ const CHUNK_BYTES = 1024 * 1024;
 
 configure({ chunkSize: CHUNK_BYTES, useWebWorkers: false, useCompressionStream: false });
 
-const READER_OPTIONS = { checkCrc32: true, checkLocalFilename: true };
+// The overlap check would retain every entry that was read. The free space check already bounds the extracted size.
+const READER_OPTIONS = { checkCrc32: true, checkLocalFilename: true, checkOverlappingEntry: false };
 const ZIP_SIGNATURE = 'PK';
 const REASONS_BY_ZIP_ERROR = {
   [ERR_BAD_FORMAT]: 'truncated',

@@ -21,7 +21,7 @@ export function createNodeAdapters({
     files,
     imageProcessor: createNodeImageProcessor(files),
     secureStore: createNodeSecureStore(path.join(dataDirectory, 'secureStore')),
-    notifications: createNodeNotifications(),
+    notifications: createNodeNotifications(path.join(dataDirectory, 'notifications.json'), clock),
     sqlite: createNodeSqlite(path.join(dataDirectory, 'plinthbook.db')),
   };
 }

@@ -1,6 +1,7 @@
 // State of the simulated phone. The dev panel and the browser tests change it; the stand-ins obey it.
 import { create } from 'zustand';
 import { PermissionDeniedError } from '../../utils/errors';
+import { INITIAL_NOTIFICATION_STATE } from '../notificationsStandIn';
 
 const STORAGE_KEY = 'simulatedDevice';
 const MAX_EVENT_COUNT = 50;
@@ -15,6 +16,7 @@ export const useDeviceStore = create(() => ({
   isDiskFull: false,
   isWhatsAppMissing: false,
   events: [],
+  ...INITIAL_NOTIFICATION_STATE,
   ...JSON.parse(localStorage.getItem(STORAGE_KEY)),
   appState: 'active',
   isScreenPrivacyEnabled: false,

@@ -1,4 +1,5 @@
 const { expect, test } = require('./support/fixtures');
+const { expectScheduled } = require('./support/notificationDriver');
 
 let houseId;
 let vendor;
@@ -46,7 +47,7 @@ test.beforeEach(async ({ app }) => {
   await app.pressButton(/Plot 27/);
 });
 
-test('a contract is paid in parts, and deleting a payment reopens its installment', async ({ app }) => {
+test('a contract is paid in parts, and deleting a payment restores its installment and reminder', async ({ app }) => {
   await startContract(app, '5,00,000', '50,000');
   await app.pressButton('Split equally');
   await app.fillInput('Number of installments', '3');
@@ -60,11 +61,18 @@ test('a contract is paid in parts, and deleting a payment reopens its installmen
   await expect(app.getControl('group', 'Installment 1')).toContainText('Paid₹1,50,000on 7 Jan 2027');
   await expect(app.getControl('group', 'Installment 2')).toContainText('₹1,20,000 left of ₹1,50,000Due 20 Feb 2027');
   expect(await getSummary(app)).toMatchObject({ spentPaise: 23000000 });
+  const laterReminder = { body: '₹1,50,000 · Due 20 Mar 2027 · Installment 3 · Plot 27' };
+  await expectScheduled(app, [{ body: '₹1,20,000 · Due 20 Feb 2027 · Installment 2 · Plot 27' }, laterReminder]);
 
   await app.pressButton(/^Payment.*₹80,000/);
   await app.pressButton('Delete expense');
   await app.pressButton('Delete');
   await expect(app.getControl('group', 'Installment 1')).toContainText('₹50,000 left of ₹1,50,000');
+  await expectScheduled(app, [
+    { body: '₹50,000 · Due 20 Jan 2027 · Installment 1 · Plot 27', fireTimeMs: Date.parse('2027-01-17T09:00+05:30') },
+    { body: '₹1,50,000 · Due 20 Feb 2027 · Installment 2 · Plot 27' },
+    laterReminder,
+  ]);
 });
 
 test('a lump sum is split over two bills on credit, and a return lowers what is owed', async ({ app }) => {

@@ -1,3 +1,83 @@
+// The Reminders section of Settings.
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/common/AppText';
+import Card from '../../../components/common/Card';
+import IconButton from '../../../components/common/IconButton';
+import ListRow from '../../../components/common/ListRow';
+import Notice from '../../../components/common/Notice';
+import QueryStatus from '../../../components/common/QueryStatus';
+import Row from '../../../components/common/Row';
+import Section from '../../../components/common/Section';
+import SwitchRow from '../../../components/common/SwitchRow';
+import { SIZES } from '../../../constants/theme';
+import { useDeps } from '../../../contexts/DepsContext';
+import useIsNarrow from '../../../hooks/useIsNarrow';
+import useLiveQuery from '../../../hooks/useLiveQuery';
+import { MAX_LEAD_DAY_COUNT, MIN_LEAD_DAY_COUNT, REMINDER_HOUR } from '../constants';
+import { getReminderPermission } from '../services/reminderPermission';
+import { getReminderSettings, setReminderLeadDays, setRemindersEnabled } from '../services/reminderSettings';
+
 export default function ReminderSettings() {
-  return null;
+  const deps = useDeps();
+  const isNarrow = useIsNarrow();
+  const settingsQuery = useLiveQuery(getReminderSettings);
+  const permissionQuery = useLiveQuery(getReminderPermission);
+  const { isEnabled, leadDayCount } = settingsQuery.data ?? {};
+
+  return (
+    <Section title="Reminders">
+      <QueryStatus query={permissionQuery.error ? permissionQuery : settingsQuery} />
+      {settingsQuery.data && (
+        <Card isList>
+          <SwitchRow
+            icon={!isNarrow && 'notifications-outline'}
+            title={`Reminders at ${REMINDER_HOUR}:00 am`}
+            subtitle="Payments, services and warranties"
+            value={isEnabled}
+            onChange={(value) => setRemindersEnabled(deps, value)}
+          />
+          {isEnabled && (
+            <ListRow
+              icon={!isNarrow && 'time-outline'}
+              title="Payment reminder"
+              subtitle={leadDayCount === 0 ? 'On the day it is due' : 'Days before it is due'}
+              actions={
+                <Row gap="xs" role="group" aria-label="Days before a payment is due">
+                  <IconButton
+                    isOutlined
+                    icon="remove"
+                    label="Fewer days"
+                    isDisabled={leadDayCount <= MIN_LEAD_DAY_COUNT}
+                    onPress={() => setReminderLeadDays(deps, leadDayCount - 1)}
+                  />
+                  <AppText variant="strong" align="center" isNumeric aria-live="polite" style={styles.dayCount}>
+                    {leadDayCount}
+                  </AppText>
+                  <IconButton
+                    isOutlined
+                    icon="add"
+                    label="More days"
+                    isDisabled={leadDayCount >= MAX_LEAD_DAY_COUNT}
+                    onPress={() => setReminderLeadDays(deps, leadDayCount + 1)}
+                  />
+                </Row>
+              }
+            />
+          )}
+        </Card>
+      )}
+      {isEnabled && permissionQuery.data === 'Denied' && (
+        <Notice
+          tone="warning"
+          icon="notifications-off-outline"
+          message="Reminders cannot reach you. Allow notifications in the settings of this phone."
+          onPress={() => deps.links.openSettings()}
+        />
+      )}
+    </Section>
+  );
 }
+
+const styles = StyleSheet.create({
+  dayCount: { minWidth: SIZES.iconLarge },
+});

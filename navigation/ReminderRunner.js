@@ -8,7 +8,7 @@ import { startReminderAutoSync } from '../features/reminders/services/reminderAu
 import { describeReminder } from '../features/reminders/services/reminderNotifications';
 import { listNotificationReminders } from '../features/reminders/services/reminderSources';
 import { PermissionDeniedError } from '../utils/errors';
-import { pushRoute } from './navigationRef';
+import { openRoute } from './navigationRef';
 
 const CLOSED_REMINDER_DIALOG = {
   title: 'This reminder no longer applies',
@@ -32,7 +32,7 @@ async function openNotification(deps, notification) {
     return;
   }
   const route = reminders.length === 1 ? reminders[0].route : await pickReminderRoute(reminders);
-  if (route) pushRoute(route);
+  if (route) openRoute(route);
 }
 
 function reportDenial(deps) {

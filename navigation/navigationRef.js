@@ -4,12 +4,14 @@ import { StackActions, createNavigationContainerRef } from '@react-navigation/na
 export const navigationRef = createNavigationContainerRef();
 
 /**
- * Opens a route of the root stack above the current screen, unless it is that screen. `navigate` would instead hand the
- * params to a current screen of the same name, which may be an unsaved form of another record.
+ * Pushes a route onto the root stack or, because two forms must not share a draft, returns to it if it is there.
+ * `navigate` would hand the params to a current screen of the same name, which may be the form of another record.
  */
-export function pushRoute({ name, params }) {
-  const currentRoute = navigationRef.getCurrentRoute();
-  const isCurrent =
-    currentRoute?.name === name && Object.entries(params).every(([key, value]) => currentRoute.params?.[key] === value);
-  if (!isCurrent) navigationRef.dispatch(StackActions.push(name, params));
+export function openRoute({ name, params }) {
+  const { routes } = navigationRef.getRootState();
+  const routeIndex = routes.findIndex(
+    (route) => route.name === name && Object.entries(params).every(([key, value]) => route.params?.[key] === value),
+  );
+  if (routeIndex === -1) navigationRef.dispatch(StackActions.push(name, params));
+  else if (routeIndex < routes.length - 1) navigationRef.dispatch(StackActions.pop(routes.length - 1 - routeIndex));
 }

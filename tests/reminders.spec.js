@@ -107,11 +107,14 @@ test('with notifications denied, the record saves and a message offers Settings 
   await expect(app.getButton(/^Reminders cannot reach you/)).toBeHidden();
 });
 
-test('a tap opens its record on a cold start', async ({ app, page }) => {
+test('a tap opens its record on a cold start, and returns to it if it is already open', async ({ app, page }) => {
   await addContract(app, '2027-01-09');
   await expectDelivered(app, [{ isPresented: true }]);
   await tapLatestNotification(page, { isAppClosed: true });
   await app.reload();
+  await app.pressButton('Mark paid: Installment 1');
+  await expect(app.getInput('Amount')).toBeVisible();
+  await tapLatestNotification(page);
   await expectScheduleOpen(app);
   await app.pressButton('Back');
   await expect(app.getButton(/Plot 27/)).toBeVisible();

@@ -72,6 +72,20 @@ describe('parseRupeesToPaise', () => {
     expect(parseRupeesToPaise(text)).toBeNull();
   });
 
+  it('returns null or a safe integer for arbitrary text', () => {
+    const tokenArbitrary = fc.constantFrom(...'0159,.-+()/ ₹५\u00a0\ud800', '000', 'Rs', 'k', 'lakh', 'cr', 'only');
+    const textArbitrary = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.string({ unit: tokenArbitrary }),
+      tokenArbitrary.map((token) => token.repeat(5000)),
+    );
+    const isValidResult = (paise) => paise === null || (Number.isSafeInteger(paise) && !Object.is(paise, -0));
+    fc.assert(
+      fc.property(textArbitrary, (text) => isValidResult(parseRupeesToPaise(text))),
+      PROPERTY_OPTIONS,
+    );
+  });
+
   it('inverts formatRupees', () => {
     fc.assert(
       fc.property(paiseArbitrary, (paise) => parseRupeesToPaise(formatRupees(paise)) === paise),

@@ -2,4 +2,6 @@
 
 export const EXPENSE_IMPORT_ROUTES = {
   expenseImport: 'ExpenseImport', // houseId
+  expenseImportPreview: 'ExpenseImportPreview', // houseId, fileName, text
+  expenseImportResult: 'ExpenseImportResult', // houseId, importId
 };

@@ -29,7 +29,8 @@ export default function ImportResultScreen({ navigation, route }) {
   const expenseImport = importQuery.data;
 
   async function undoImport() {
-    const message = describeUndoImpact(await getUndoImpact(deps, importId));
+    const impact = await runLongTask({ title: 'Checking the import' }, () => getUndoImpact(deps, importId));
+    const message = describeUndoImpact(impact);
     if (!(await confirmDeletion({ title: 'Undo this import?', message, confirmLabel: 'Undo' }))) return;
     // Leaving first keeps this screen from showing its missing record during the transition.
     navigation.goBack();

@@ -58,6 +58,11 @@ async function resolveVendors(deps, { id: importId, houseId }, rows, signal) {
   return idsByName;
 }
 
+function compareRowsByDate(left, right) {
+  if (left.date === right.date) return left.rowNumber - right.rowNumber;
+  return left.date < right.date ? -1 : 1;
+}
+
 function buildImportedRow(importId, row, expenseId) {
   return { id: expenseId ?? createId(), importId, expenseId, sourceKey: row.sourceKey, valueKey: buildValueKey(row) };
 }
@@ -105,7 +110,8 @@ export function importExpenseRows(deps, { houseId, fileName, rows, selection = {
       expenseCount: selectedRows.length,
       totalPaise: sumBy(selectedRows, 'amountPaise'),
     });
-    await insertExpenses(deps, expenseImport, selectedRows, task);
+    // In date order, neighbouring rows share the pages of the date indexes.
+    await insertExpenses(deps, expenseImport, selectedRows.sort(compareRowsByDate), task);
 
     // A deselected row is recorded without an expense, so that it stays deselected until the owner selects it.
     const deselectedRows = rows

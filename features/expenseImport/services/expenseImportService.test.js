@@ -208,6 +208,6 @@ it('imports the expenses report back to the same values', async () => {
   await importLines(text);
   const actualRows = await deps.database.getAll(sql`
     SELECT date, category, mode, coalesce(name, '') AS vendorName, expenses.note, amountPaise, gstRate, gstPaise
-    FROM expenses LEFT JOIN contacts ON contacts.id = contactId ORDER BY expenses.id`);
-  expect(actualRows).toEqual(expectedRows);
+    FROM expenses LEFT JOIN contacts ON contacts.id = contactId ORDER BY date, expenses.id`);
+  expect(actualRows).toEqual(expectedRows.sort((left, right) => left.date.localeCompare(right.date)));
 });

@@ -61,10 +61,12 @@ export function undoExpenseImport(deps, importId) {
   return runTransaction(deps, async (deps) => {
     await assertConstructionEditable(deps, (await getRecord(deps, 'expenseImports', importId)).houseId);
     const contactIds = await listRemovableContactIds(deps, importId);
-    await deps.database.run(
-      sql`DELETE FROM expenses WHERE rowid IN (SELECT expenses.rowid ${buildImportedExpenseSource(importId)})`,
+    const expenseRowids = await deps.database.getJson(
+      sql`SELECT json_group_array(expenses.rowid) ${buildImportedExpenseSource(importId)}`,
     );
+    // Deleting the import first avoids one update of importedRows per expense.
     await deleteRecord(deps, 'expenseImports', importId);
+    await deps.database.run(sql`DELETE FROM expenses WHERE rowid IN ${buildValueList(expenseRowids)}`);
     await deps.database.run(sql`DELETE FROM contacts WHERE id IN ${buildValueList(contactIds)}`);
   });
 }

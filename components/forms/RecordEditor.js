@@ -40,19 +40,23 @@ export default function RecordEditor({
   });
   const { formMessage, fieldViews, scrollRef, contentRef, showFieldErrors, showError, clearMessage } =
     useFormErrors(form);
-  const { flushDraft, commitForm } = useFormDraft(form, {
+  const { flushDraft, commitForm, registerPendingInput, finishPendingInputs } = useFormDraft(form, {
     savedValues,
     hasDraft: draftValues !== null,
     onError: showError,
   });
   const isSubmitting = useRef(false);
-  const context = useMemo(() => ({ isReadOnly, flushDraft, fieldViews }), [isReadOnly, flushDraft, fieldViews]);
+  const context = useMemo(
+    () => ({ isReadOnly, flushDraft, registerPendingInput, fieldViews }),
+    [isReadOnly, flushDraft, registerPendingInput, fieldViews],
+  );
   const goBack = () => navigation.goBack();
 
   /** Resolves to `{ values, result }` after the commit, or to null if nothing was saved. */
   async function saveValues() {
     let outcome = null;
     clearMessage();
+    if (!(await finishPendingInputs())) return null;
     await form
       .handleSubmit(async (validValues) => {
         const values = await confirmSave(deps, validValues);
@@ -78,7 +82,7 @@ export default function RecordEditor({
     submitForm(async ({ values, result }) => onRestart(await getNextValues(deps, values, result)));
 
   async function deleteRecord() {
-    const answer = await deletion.confirm(deps);
+    const answer = (await finishPendingInputs()) && (await deletion.confirm(deps));
     if (!answer) return;
     await runLongTask({ title: 'Deleting' }, () => commitForm((deps) => deletion.run(deps, answer)));
     isSubmitting.current = true;

@@ -17,6 +17,7 @@ const DISCARD_DIALOG = {
 };
 
 function createDraftController({ deps, route, form, savedValues, hasDraft, onError }) {
+  const pendingInputs = new Set();
   let timeoutId = null;
   let isStored = hasDraft;
   let isClosed = false;
@@ -24,7 +25,7 @@ function createDraftController({ deps, route, form, savedValues, hasDraft, onErr
   function hasUnsavedChanges() {
     const isChanged = ([fieldName, value]) =>
       JSON.stringify(value ?? null) !== JSON.stringify(savedValues[fieldName] ?? null);
-    return !isClosed && Object.entries(form.getValues()).some(isChanged);
+    return !isClosed && (pendingInputs.size > 0 || Object.entries(form.getValues()).some(isChanged));
   }
 
   async function flushDraft() {
@@ -40,6 +41,14 @@ function createDraftController({ deps, route, form, savedValues, hasDraft, onErr
     flushScheduledSave: () => timeoutId !== null && flushDraft(),
 
     hasUnsavedChanges,
+
+    registerPendingInput(finishInput) {
+      pendingInputs.add(finishInput);
+      return () => pendingInputs.delete(finishInput);
+    },
+
+    finishPendingInputs: async () =>
+      (await Promise.all([...pendingInputs].map((finishInput) => finishInput()))).every(Boolean),
 
     scheduleSave() {
       if (isStored || hasUnsavedChanges()) timeoutId ??= setTimeout(flushDraft, DRAFT_SAVE_DELAY_MS);
@@ -67,7 +76,10 @@ function createDraftController({ deps, route, form, savedValues, hasDraft, onErr
   };
 }
 
-/** Returns `{ flushDraft, commitForm }`. commitForm(write) runs write(deps) and deletes the draft in one transaction. */
+/**
+ * Returns `{ flushDraft, commitForm, registerPendingInput, finishPendingInputs }`. commitForm(write) runs write(deps)
+ * and deletes the draft in one transaction. finishPendingInputs resolves to false if an input failed.
+ */
 export default function useFormDraft(form, options) {
   const deps = useDeps();
   const navigation = useNavigation();
@@ -79,6 +91,7 @@ export default function useFormDraft(form, options) {
       const hasUnsavedChanges = controller.hasUnsavedChanges();
       if (hasUnsavedChanges) {
         event.preventDefault();
+        if (!(await controller.finishPendingInputs())) return;
         if (!(await confirmAction(DISCARD_DIALOG))) return;
       }
       await controller.discardDraft().catch(reportError);

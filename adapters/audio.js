@@ -6,10 +6,12 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { PermissionDeniedError } from '../utils/errors';
 
 const RECORDING_OVERRIDES = { numberOfChannels: 1, bitRate: 64_000, isMeteringEnabled: true };
+const KEEP_AWAKE_TAG = 'voiceNote';
 const FINISH_EVENT_TIMEOUT_MS = 2000;
 const PROGRESS_INTERVAL_MS = 200;
 
@@ -19,7 +21,9 @@ const setRecordingAllowed = (allowsRecording) => setAudioModeAsync({ allowsRecor
 /** Never rejects, so that a finished recording is kept. Playback sets the audio mode again. */
 async function releaseRecorder(recorder) {
   recorder.release();
-  await setRecordingAllowed(false).catch((error) => console.warn('setAudioModeAsync failed after a recording', error));
+  await Promise.all([setRecordingAllowed(false), deactivateKeepAwake(KEEP_AWAKE_TAG)]).catch((error) =>
+    console.warn('Resetting the audio mode or the screen timeout failed', error),
+  );
 }
 
 /** Returns the function that stops recorder and resolves to its final status, or to `{}` if none is emitted in time. */
@@ -64,6 +68,8 @@ export default function createAudioAdapter() {
       const recorder = new AudioModule.AudioRecorder({ ...options, ...options[Platform.OS] });
       const stopRecorder = createRecorderStopper(recorder);
       try {
+        // The screen timeout would send the app to the background, which ends the recording.
+        await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
         await recorder.prepareToRecordAsync(options);
         recorder.record({ forDuration: maxDurationSec });
       } catch (error) {

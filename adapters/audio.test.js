@@ -1,4 +1,5 @@
 import { AudioModule, createAudioPlayer, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { createEmitter } from '../utils/async';
 import { PermissionDeniedError } from '../utils/errors';
 import createAudioAdapter from './audio';
@@ -10,6 +11,7 @@ jest.mock('expo-audio', () => ({
   requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
   setAudioModeAsync: jest.fn(async () => undefined),
 }));
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 
 const URI = 'file:///cache/recording.m4a';
 const audio = createAudioAdapter();
@@ -41,6 +43,16 @@ it('keeps a recording that the native limit has stopped, and leaves the recordin
   expect(await recording.stop()).toEqual({ uri: URI, extension: 'm4a', mimeType: 'audio/mp4' });
   expect(recorder.stop).not.toHaveBeenCalled();
   expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: true });
+});
+
+it('keeps the screen on only while it records', async () => {
+  jest.clearAllMocks();
+  const { recorder, recording } = await startTestRecording();
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  recorder.emit({ isFinished: true });
+  await recording.stop();
+  expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
 });
 
 it('rejects when the event after a resolved stop carries an error', async () => {

@@ -81,6 +81,22 @@ test('a reload on the next day gives back the date, text, photo and recording', 
   expect((await app.callService('listPhotos', { houseId })).rows).toMatchObject([{ date: '2027-01-07' }]);
 });
 
+test('a recording that meets a full disk is kept for another try', async ({ app, page }) => {
+  await recordFor(app, 1);
+  await page.evaluate(() => {
+    const { files } = window.plinthbook.adapters;
+    const { copy } = files;
+    files.copy = async () => {
+      files.copy = copy;
+      throw new Error('ENOSPC');
+    };
+  });
+  await app.pressButton('Stop recording');
+  await expect(app.dialog).toContainText('out of space');
+  await app.pressButton('Try again');
+  expect((await saveEntry(app)).voiceNotes).toHaveLength(1);
+});
+
 test('the entry saves with the microphone and the camera denied', async ({ app }) => {
   await app.setDevice({ deniedPermissions: ['microphone', 'camera'] });
   await app.fillInput('Work done', 'Curing');

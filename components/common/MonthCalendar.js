@@ -35,7 +35,7 @@ function CalendarDay({ date, marking = {}, onPress }) {
       style={[styles.day, marking.isToday && styles.today, marking.isSelected && styles.selectedDay]}
     >
       <AppText tone={marking.isSelected ? 'onNavy' : unselectedTone}>{date.day}</AppText>
-      {marking.description && <View style={styles.dot} />}
+      {marking.description && <View style={[styles.dot, marking.isSelected && styles.selectedDot]} />}
     </Touchable>
   );
 }
@@ -107,4 +107,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.bar,
     backgroundColor: COLORS.onNavyAccent,
   },
+  selectedDot: { backgroundColor: COLORS.onNavy },
 });

@@ -20,9 +20,10 @@ export async function confirmEntryDeletion(deps, entryId) {
     entry.photos.length > 0 && formatCount(entry.photos.length, 'photo'),
     wagePaise > 0 && `${formatRupees(wagePaise)} of unsettled wages`,
   ].filter(Boolean);
+  const partsText = [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
   const dialog = {
     title: `Delete the entry for ${formatDate(entry.date)}?`,
-    message: `${parts.length > 0 ? `This also deletes ${parts.join(' and ')}. ` : ''}It cannot be undone.`,
+    message: `${partsText && `This also deletes ${partsText}. `}It cannot be undone.`,
   };
   if (entry.photos.length === 0) return (await confirmDeletion(dialog)) && {};
 

@@ -19,7 +19,6 @@ export default function WageListScreen({ navigation, route }) {
   function renderRow({ contactId, payeeName, unsettledPaise, dayCount, startDate, endDate }) {
     return (
       <ListRow
-        icon="people-outline"
         title={payeeName}
         {...(dayCount > 0 && {
           subtitle: formatPeriod(startDate, endDate),

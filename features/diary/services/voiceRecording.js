@@ -1,6 +1,6 @@
 // Records one voice note and stores it.
 import { importFile } from '../../../services/attachments/mediaImport';
-import { AppError } from '../../../utils/errors';
+import { AppError, CancelledError } from '../../../utils/errors';
 import { MAX_VOICE_NOTE_SEC, WAVEFORM_BAR_COUNT } from '../constants';
 import { pauseVoicePlayback } from './voicePlayer';
 import { buildWaveform, toWaveformDigit } from './waveform';
@@ -46,10 +46,20 @@ function createRecordingError(message, cause) {
   return new AppError(message, { userMessage: 'Nothing was recorded. Please record the voice note again.', cause });
 }
 
+async function importWithRetry(deps, source, commit, confirmRetry) {
+  try {
+    return await importFile(deps, source, commit);
+  } catch (error) {
+    if (!(await confirmRetry(error))) throw new CancelledError();
+    return importWithRetry(deps, source, commit, confirmRetry);
+  }
+}
+
 /**
  * Records until signal aborts, MAX_VOICE_NOTE_SEC pass, a call interrupts or the app leaves the foreground. The note is
  * kept in each case. Resolves to the result of commit.
  * @param options.onProgress Receives `{ durationSec, waveform }`, where waveform holds the latest levels.
+ * @param options.confirmRetry Receives the error of a failed import, and resolves to false to discard the recording.
  * @param commit As for importFile.
  * @throws {PermissionDeniedError}
  */
@@ -63,7 +73,7 @@ export async function recordVoiceNote(deps, options, commit) {
   try {
     if (!(await deps.files.getSize(file.uri))) throw createRecordingError(`${file.uri} is empty or missing`);
     const columns = { durationSec: Math.max(1, Math.round(durationSec)), waveform: buildWaveform(levelsDb) };
-    return await importFile(deps, { ...file, ...columns }, commit);
+    return await importWithRetry(deps, { ...file, ...columns }, commit, options.confirmRetry);
   } finally {
     await Promise.allSettled([deps.files.remove(file.uri)]);
   }

@@ -1,8 +1,9 @@
 // Validation and arithmetic of a Contract's form values.
 import { z } from 'zod';
 import { MAX_QUANTITY } from '../../../constants/limits';
-import { formatRupees, scalePaise } from '../../../utils/money';
+import { formatRupees } from '../../../utils/money';
 import { formatNumber } from '../../../utils/numbers';
+import { calculatePricePaise } from '../../../utils/quantities';
 import { buildMoneySchema, buildNumberSchema, dateSchema, idSchema, shortTextSchema } from '../../../utils/validation';
 import { categorySchema, paymentModeSchema } from '../../expenses/services/expenseSchema';
 import { MAX_INSTALLMENT_COUNT } from '../constants';
@@ -20,7 +21,7 @@ export const installmentSchema = z.object({
 export function multiplyRate({ quantity, ratePaise }) {
   if (typeof quantity !== 'number' || Math.abs(quantity) > MAX_QUANTITY || !Number.isSafeInteger(ratePaise))
     return null;
-  return scalePaise(ratePaise, Math.round(quantity * 1000), 1000);
+  return calculatePricePaise(quantity, ratePaise);
 }
 
 function checkRate(contract, context) {

@@ -6,6 +6,7 @@ import { runTransaction } from '../../../services/database/transactions';
 import { getToday } from '../../../utils/dates';
 import { AppError } from '../../../utils/errors';
 import { formatRupees } from '../../../utils/money';
+import { toThousandths } from '../../../utils/quantities';
 import { buildSearchText } from '../../../utils/text';
 import { parseFields } from '../../../utils/validation';
 import { assertContactAvailable } from '../../contacts/services/contactService';
@@ -63,7 +64,7 @@ async function assertContractWritable(deps, contract) {
 
 function toColumns({ houseId, contactId, category, date, totalPaise, quantity, unit, ratePaise, ...contract }) {
   const title = contract.title || `${describeCategories([category])} contract`;
-  const quantityThousandths = quantity === null ? null : Math.round(quantity * 1000);
+  const quantityThousandths = toThousandths(quantity);
   const searchText = buildSearchText(title);
   return { houseId, contactId, title, category, date, totalPaise, quantityThousandths, unit, ratePaise, searchText };
 }

@@ -5,6 +5,7 @@ import { MAX_QUANTITY } from '../../../constants/limits';
 import { findOption } from '../../../utils/collections';
 import { buildDateOrderCheck } from '../../../utils/dateOrder';
 import { getToday } from '../../../utils/dates';
+import { fromThousandths, toThousandths } from '../../../utils/quantities';
 import {
   attachmentsSchema,
   buildMoneySchema,
@@ -60,10 +61,10 @@ export const utilityBillRecord = defineHouseRecord({
       ...bill,
       type,
       expectedDate: connection && !isMoved ? bill.expectedDate : null,
-      unitsThousandths: units === null || !findOption(UTILITY_TYPES, type).isMetered ? null : Math.round(units * 1000),
+      unitsThousandths: findOption(UTILITY_TYPES, type).isMetered ? toThousandths(units) : null,
     };
   },
-  toFormValues: (deps, { unitsThousandths }) => ({ units: unitsThousandths === null ? null : unitsThousandths / 1000 }),
+  toFormValues: (deps, { unitsThousandths }) => ({ units: fromThousandths(unitsThousandths) }),
 });
 
 export const createUtilityBill = utilityBillRecord.create;

@@ -70,7 +70,7 @@ export default function BillFields({ houseId, isNew, isPayLater, vendorProps, ch
       {children}
       {!isSplit && <GstField />}
       <TextField name="note" label="Note" placeholder="What it was for" isGrowing />
-      <AttachmentField name="attachments" label="Bill photos" itemLabel="Bill photo" />
+      <AttachmentField name="attachments" label="Bill photos" itemLabel="Bill photo" isPdfAllowed />
     </>
   );
 }

@@ -46,7 +46,7 @@ function PaymentFields({ schedule }) {
       <DateField name="date" label="Date" />
       {schedule?.kind === 'Credit' && <PaymentSplitField account={schedule} />}
       <TextField name="note" label="Note" isGrowing />
-      <AttachmentField name="attachments" label="Receipt photos" itemLabel="Receipt photo" />
+      <AttachmentField name="attachments" label="Receipt photos" itemLabel="Receipt photo" isPdfAllowed />
       {schedule?.kind === 'Contract' && (
         <MoreSection summary="GST" isInUse={gstRate > 0}>
           <GstField />

@@ -2,5 +2,8 @@
 
 export const MATERIAL_ROUTES = {
   materialList: 'MaterialList', // houseId
-  deliveryForm: 'DeliveryForm', // houseId, materialId?
+  materialDetail: 'MaterialDetail', // houseId, materialId
+  materialForm: 'MaterialForm', // houseId, recordId?
+  stockMoveForm: 'StockMoveForm', // houseId, kind (Use, Count or Opening), and recordId to edit or materialId?
+  deliveryForm: 'DeliveryForm', // houseId, and moveId to edit or materialId?
 };

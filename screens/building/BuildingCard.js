@@ -7,10 +7,11 @@ import Row from '../../components/common/Row';
 import { BUDGET_LEVEL_STYLES } from '../../features/budget/constants';
 import { describeBudgetLevel, describeRemainder, getBudgetLevel } from '../../features/budget/services/budgetUsage';
 import HouseCard from '../../features/houses/components/HouseCard';
+import { describeStockWarnings } from '../../features/materials/services/materialText';
 import { useSummaryFormatter } from '../../hooks/usePreferences';
 import { formatCount } from '../../utils/numbers';
 
-export default function BuildingCard({ house, coverPath, budget, overdueCount, onPress }) {
+export default function BuildingCard({ house, coverPath, budget, overdueCount, stockWarnings, onPress }) {
   const formatSummary = useSummaryFormatter();
   const { spentPaise, percentUsed } = budget;
   const { color, tone } = BUDGET_LEVEL_STYLES[getBudgetLevel(spentPaise, house.budgetPaise)];
@@ -21,6 +22,7 @@ export default function BuildingCard({ house, coverPath, budget, overdueCount, o
       tone: 'danger',
       text: `${formatCount(overdueCount, 'payment')} overdue`,
     },
+    stockWarnings.length > 0 && { icon: 'cube-outline', tone: 'secondary', text: describeStockWarnings(stockWarnings) },
     warning && { icon: 'warning-outline', tone, text: warning },
   ].filter(Boolean);
 

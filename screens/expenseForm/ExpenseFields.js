@@ -25,6 +25,8 @@ export default function ExpenseFields({ houseId, expenseId, isCorrection }) {
   });
   const isSplit = useWatch({ name: 'parts', compute: (parts) => parts.length > 0 });
   const isNew = !expenseId;
+  // The expense of a delivery is not linkable, and cannot become an advance or a refund.
+  const isKindFixed = isCorrection || !form.getValues('isLinkable');
   const vendorProps = isCorrection ? { isDisabled: true } : { onChange: () => setFormValues(form, UNANSWERED_LINK) };
 
   // Pay later, Advance and Refund exclude each other. Only a change of Advance keeps the link to a schedule.
@@ -41,7 +43,7 @@ export default function ExpenseFields({ houseId, expenseId, isCorrection }) {
         <BalanceField expenseId={expenseId} isLocked={isCorrection} />
       </BillFields>
       {!isNew && scheduleId !== null && <CoveredBills scheduleId={scheduleId} expenseId={expenseId} />}
-      {isCorrection ? (
+      {isKindFixed ? (
         <SplitSwitch />
       ) : (
         <MoreSection
@@ -56,13 +58,11 @@ export default function ExpenseFields({ houseId, expenseId, isCorrection }) {
             />
           )}
           {isPayLater && <DateField name="dueDate" label="Due date" isOptional />}
-          {form.getValues('isLinkable') && (
-            <SwitchField
-              {...getSwitchProps('isAdvance')}
-              label="Advance"
-              hint="Paid ahead. Later purchases or work use it up."
-            />
-          )}
+          <SwitchField
+            {...getSwitchProps('isAdvance')}
+            label="Advance"
+            hint="Paid ahead. Later purchases or work use it up."
+          />
           <SplitSwitch />
           <SwitchField
             {...getSwitchProps('isRefund')}

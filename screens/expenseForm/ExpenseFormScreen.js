@@ -5,6 +5,8 @@ import { ROUTES } from '../../constants/routes';
 import { showToast } from '../../contexts/overlays';
 import { deleteExpense, findExpense } from '../../features/expenses/services/expenseService';
 import useHouse from '../../features/houses/hooks/useHouse';
+import { buildDeliveryDeletion } from '../../features/materials/components/deliveryDeletion';
+import DeliveryFootnote from '../../features/materials/components/DeliveryFootnote';
 import ResultingBalance from '../../features/payments/components/ResultingBalance';
 import { getResultingBalancePaise } from '../../features/payments/services/balanceChoices';
 import {
@@ -68,15 +70,18 @@ export default function ExpenseFormScreen({ navigation, route }) {
         onPress: () => navigation.replace(ROUTES.expenseForm, { houseId, repeatedExpenseId: expenseId }),
       },
     ],
-    deletion: {
-      label: 'Delete expense',
-      confirm: () =>
-        confirmDeletion({
-          title: 'Delete this expense?',
-          message: `${DELETION_MESSAGE}${storedExpense?.scheduleId ? ' It stops counting towards the vendor’s balance.' : ''}`,
-        }),
-      run: (deps) => deleteExpense(deps, expenseId),
-    },
+    deletion: buildDeliveryDeletion(
+      { expenseId },
+      {
+        label: 'Delete expense',
+        confirm: () =>
+          confirmDeletion({
+            title: 'Delete this expense?',
+            message: `${DELETION_MESSAGE}${storedExpense?.scheduleId ? ' It stops counting towards the vendor’s balance.' : ''}`,
+          }),
+        run: (deps) => deleteExpense(deps, expenseId),
+      },
+    ),
   };
   const addProps = { title: 'Add expense', onSave: createBillEntry, onSaved: closeNewEntry, getNextValues };
 
@@ -91,6 +96,7 @@ export default function ExpenseFormScreen({ navigation, route }) {
       summary={<BalanceSummary expenseId={expenseId} />}
     >
       <ExpenseFields houseId={houseId} expenseId={expenseId} isCorrection={isCorrection} />
+      {Boolean(expenseId) && <DeliveryFootnote expenseId={expenseId} />}
     </RecordForm>
   );
 }

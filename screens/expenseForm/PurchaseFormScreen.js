@@ -6,6 +6,8 @@ import RecordForm from '../../components/forms/RecordForm';
 import { confirmDeletion } from '../../components/overlays/dialogs';
 import SplitSwitch from '../../features/expenses/components/SplitSwitch';
 import useHouse from '../../features/houses/hooks/useHouse';
+import { buildDeliveryDeletion } from '../../features/materials/components/deliveryDeletion';
+import DeliveryFootnote from '../../features/materials/components/DeliveryFootnote';
 import {
   createPurchase,
   deletePurchase,
@@ -45,15 +47,18 @@ export default function PurchaseFormScreen({ route }) {
     title: isCompleted ? 'Purchase' : 'Edit purchase',
     loadValues: (deps) => getPurchaseFormValues(deps, purchaseId),
     onSave: (deps, purchase) => updatePurchase(deps, purchaseId, purchase),
-    deletion: {
-      label: 'Delete purchase',
-      confirm: () =>
-        confirmDeletion({
-          title: 'Delete this purchase?',
-          message: 'Its bill photos go with it. Payments and returns stay on the vendor’s account.',
-        }),
-      run: (deps) => deletePurchase(deps, purchaseId),
-    },
+    deletion: buildDeliveryDeletion(
+      { purchaseId },
+      {
+        label: 'Delete purchase',
+        confirm: () =>
+          confirmDeletion({
+            title: 'Delete this purchase?',
+            message: 'Its bill photos go with it. Payments and returns stay on the vendor’s account.',
+          }),
+        run: (deps) => deletePurchase(deps, purchaseId),
+      },
+    ),
   };
 
   return (
@@ -64,6 +69,7 @@ export default function PurchaseFormScreen({ route }) {
       isReadOnly={isCompleted}
     >
       <PurchaseFields houseId={houseId} isNew={!purchaseId} />
+      {Boolean(purchaseId) && <DeliveryFootnote purchaseId={purchaseId} />}
     </RecordForm>
   );
 }

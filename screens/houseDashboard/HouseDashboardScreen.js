@@ -11,6 +11,7 @@ import BudgetHero from '../../features/budget/components/BudgetHero';
 import CategorySpending from '../../features/budget/components/CategorySpending';
 import FundSummaryCard from '../../features/budget/components/FundSummaryCard';
 import { describeHouse } from '../../features/houses/services/houseText';
+import StockWarnings from '../../features/materials/components/StockWarnings';
 import DueSection from '../../features/payments/components/DueSection';
 import useLiveQuery from '../../hooks/useLiveQuery';
 import { QUICK_ACTIONS, SECTION_TILES } from './dashboardLinks';
@@ -30,7 +31,7 @@ export default function HouseDashboardScreen({ navigation, route }) {
     );
   }
 
-  const { house, budget, dues, categoryTotals, funds } = query.data;
+  const { house, budget, dues, stockWarnings, categoryTotals, funds } = query.data;
   const isReadOnly = house.status === 'Completed';
   return (
     <Screen
@@ -49,6 +50,11 @@ export default function HouseDashboardScreen({ navigation, route }) {
         {!isReadOnly && <TileGrid isAccent tiles={QUICK_ACTIONS.map(toTile)} />}
       </Column>
       <DueSection dues={dues} onOpenAll={() => openRoute(ROUTES.dueList)} />
+      <StockWarnings
+        materials={stockWarnings}
+        onOpen={(materialId) => openRoute(ROUTES.materialDetail, { materialId })}
+        onOpenAll={() => openRoute(ROUTES.materialList)}
+      />
       <TileGrid tiles={SECTION_TILES.map(toTile)} />
       <CategorySpending categoryTotals={categoryTotals} onOpenBudget={() => openRoute(ROUTES.categoryBudgets)} />
       <FundSummaryCard funds={funds} onPress={() => openRoute(ROUTES.fundReceiptList)} />

@@ -3,6 +3,7 @@ import { summarizeBudget } from '../../features/budget/services/budgetService';
 import { getFundSummary } from '../../features/budget/services/fundReceiptService';
 import { listCategoryTotals } from '../../features/expenses/services/expenseQueries';
 import { getHouse } from '../../features/houses/services/houseService';
+import { listStockWarnings } from '../../features/materials/services/materialQueries';
 import { getOwedPaise, listDueInstallments } from '../../features/payments/services/dueQueries';
 import { readSnapshot } from '../../services/database/transactions';
 import { sumBy } from '../../utils/collections';
@@ -17,6 +18,7 @@ export function getDashboardSummary(deps, houseId) {
       house,
       budget: summarizeBudget(house, spentPaise, await getOwedPaise(deps, houseId)),
       dues: await listDueInstallments(deps, houseId),
+      stockWarnings: await listStockWarnings(deps, houseId),
       categoryTotals,
       funds: await getFundSummary(deps, houseId, spentPaise),
     };

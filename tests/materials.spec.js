@@ -95,7 +95,11 @@ test.describe('with a material', () => {
     await app.fillInput('Amount', '19,750');
     await app.fillInput('Quantity', '50');
     await expect(app.getInput('Rate')).toHaveValue('395');
-    await app.pressButton('Save');
+    await app.pressButton('Save and add another');
+    await expect(app.getInput('Amount')).toHaveValue('');
+    await expect(app.getButton(/^Supplier:/)).toContainText('Marutham Cements');
+    await expect(app.getControl('radio', 'Pay later')).toBeChecked();
+    await app.pressButton('Close');
     await expect(app.getControl('group', 'Last rate: ₹395')).toBeVisible();
     expect(await getTotals(app)).toMatchObject({ stock: 50, spentPaise: 500_000, owedPaise: 1_475_000 });
   });

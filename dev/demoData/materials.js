@@ -46,11 +46,11 @@ function planMoves({ dates, vendors }, random, [, , closingStock, ratePaise, rec
     return [...moves, { kind: 'Use', date, qty: -usedQty, note: USE_NOTES[daysAgo % USE_NOTES.length] }];
   });
 
-  // Going back from the closing stock, a recent delivery is kept only if the stock before it is not negative.
+  // Going back from the closing stock, a recent delivery is kept only if the stock before it is positive.
   let requiredStock = closingStock;
   const recentMoves = [];
   for (const move of days.splice(-RECENT_DAY_COUNT).flat().reverse()) {
-    if (move.qty > requiredStock) continue;
+    if (move.qty >= requiredStock) continue;
     requiredStock -= move.qty;
     recentMoves.unshift(move);
   }

@@ -47,7 +47,7 @@ export default function DeliveryFields({ houseId, isNew }) {
         <NumberField
           name="qty"
           label="Quantity"
-          detail={material?.unit}
+          suffix={material?.unit}
           autoFocus={isNew && materialId !== null}
           onChange={changes.changeQuantity}
         />

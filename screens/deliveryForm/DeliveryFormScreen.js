@@ -18,6 +18,10 @@ import { formatRupees } from '../../utils/money';
 import { resolveDuplicate } from '../expenseForm/balanceDialogs';
 import DeliveryFields from './DeliveryFields';
 
+function showStockToast({ name, stock, unit }) {
+  showToast(`${name}: ${formatStockQuantity(stock, unit)} in stock`);
+}
+
 /** Resolves to true if delivery keeps its stored bill, or the owner agrees to replace it. */
 async function confirmPaymentChange(deps, delivery, moveId) {
   const { payment, billPaise } = await findDelivery(deps, { moveId });
@@ -43,9 +47,14 @@ export default function DeliveryFormScreen({ navigation, route }) {
     loadValues: (deps) => getDeliveryDefaults(deps, { houseId, materialId }),
     confirmSave: (deps, delivery) => (delivery.payment === 'None' ? delivery : resolveDuplicate(deps, delivery)),
     onSave: async (deps, delivery) => getMaterial(deps, (await createDelivery(deps, delivery)).materialId),
-    onSaved({ name, stock, unit }) {
-      showToast(`${name}: ${formatStockQuantity(stock, unit)} in stock`);
+    onSaved(material) {
+      showStockToast(material);
       navigation.goBack();
+    },
+    async getNextValues(deps, { date, contactId, payment, dueDate }, material) {
+      showStockToast(material);
+      const defaults = await getDeliveryDefaults(deps, { houseId, contactId });
+      return { ...defaults, date, payment, dueDate, isSupplierChosen: contactId !== null };
     },
   };
   const editProps = {

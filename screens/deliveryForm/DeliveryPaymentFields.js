@@ -48,7 +48,7 @@ export default function DeliveryPaymentFields({ houseId, changes }) {
           <MoneyField
             name="ratePaise"
             label="Rate"
-            detail={lastRatePaise > 0 && `Last ${formatRupees(lastRatePaise)}`}
+            hint={lastRatePaise > 0 && `Last time ${formatRupees(lastRatePaise)}`}
             onChange={changes.changeRate}
           />
           <MoneyField

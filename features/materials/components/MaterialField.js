@@ -73,7 +73,7 @@ export default function MaterialField({ houseId, material, onChange, onCreate })
     >
       <SelectButton
         label={LABEL}
-        text={material?.name}
+        text={material?.name ?? (value ? ' ' : '')}
         placeholder="Choose"
         isInvalid={Boolean(errorMessage)}
         isDisabled={isReadOnly}

@@ -5,14 +5,14 @@ import Column from '../../../components/common/Column';
 import Row from '../../../components/common/Row';
 import StatRow from '../../../components/common/StatRow';
 import { formatRupees } from '../../../utils/money';
-import { formatStockChange, formatStockQuantity } from '../services/materialText';
+import { formatQuantityNumber } from '../services/materialText';
 import CallSupplierButton from './CallSupplierButton';
 import StockBadge from './StockBadge';
 import StockFigure from './StockFigure';
 import StockGauge from './StockGauge';
 
 export default function MaterialOverview({ material, onCount }) {
-  const { unit, received, used, adjusted, costPaise, lastRatePaise, averageRatePaise, supplier, isMonitored } =
+  const { opening, received, used, adjusted, costPaise, lastRatePaise, averageRatePaise, supplier, isMonitored } =
     material;
   return (
     <Column gap="sm">
@@ -25,8 +25,8 @@ export default function MaterialOverview({ material, onCount }) {
         {isMonitored && <Button variant="secondary" icon="clipboard-outline" label="Count stock" onPress={onCount} />}
         {isMonitored && supplier && <CallSupplierButton material={material} />}
       </Card>
-      <Card>
-        {lastRatePaise !== null && (
+      {lastRatePaise !== null && (
+        <Card>
           <StatRow
             stats={[
               { label: 'Last rate', value: formatRupees(lastRatePaise) },
@@ -34,12 +34,15 @@ export default function MaterialOverview({ material, onCount }) {
               { label: 'Cost with GST', value: formatRupees(costPaise) },
             ]}
           />
-        )}
+        </Card>
+      )}
+      <Card>
         <StatRow
           stats={[
-            { label: 'Received', value: formatStockQuantity(received, unit) },
-            { label: 'Used', value: formatStockQuantity(used, unit) },
-            adjusted !== 0 && { label: 'From counts', value: formatStockChange(adjusted, unit) },
+            opening > 0 && { label: 'Opening', value: formatQuantityNumber(opening) },
+            { label: 'Received', value: formatQuantityNumber(received) },
+            { label: 'Used', value: formatQuantityNumber(used) },
+            adjusted !== 0 && { label: 'From counts', value: formatQuantityNumber(adjusted) },
           ]}
         />
       </Card>

@@ -7,9 +7,10 @@ import { formatStockQuantity } from '../services/materialText';
 
 function pickDeletionScope({ payment, name, qty, unit, billPaise }, isStockHalf) {
   const noun = payment === 'Now' ? 'expense' : 'purchase';
+  const paymentsText = payment === 'Later' ? ' Payments stay on the supplier’s account.' : '';
   return showDialog({
     title: isStockHalf ? `Delete its ${noun} too?` : 'Delete its delivery too?',
-    message: `The ${formatRupees(billPaise)} ${noun} is for a delivery that added ${formatStockQuantity(qty, unit)} to ${name}.`,
+    message: `The ${formatRupees(billPaise)} ${noun} is for a delivery that added ${formatStockQuantity(qty, unit)} to ${name}.${paymentsText}`,
     actions: [
       { label: 'Keep both' },
       isStockHalf

@@ -65,14 +65,14 @@ function MaterialFields({ isNew }) {
       />
       {isNew && (
         <Row isEqualWidth>
-          <NumberField name="stock" label="Stock on site" detail={unit} placeholder="0" />
+          <NumberField name="stock" label="Stock on site" suffix={unit} placeholder="0" />
           <DateField name="date" label="As on" isCompact={isNarrow} />
         </Row>
       )}
       <NumberField
         name="reorderLevel"
         label="Reorder level"
-        detail={unit}
+        suffix={unit}
         placeholder="0"
         hint="The dashboard warns you at this stock or below"
       />

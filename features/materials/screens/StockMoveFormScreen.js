@@ -49,7 +49,7 @@ function StockMoveFields({ houseId, kind, moveId }) {
       <NumberField
         name="qty"
         label={KIND_TEXTS[kind].quantityLabel}
-        detail={material?.unit}
+        suffix={material?.unit}
         hint={hasCountHint && describeCount(qty, recordedThousandths, material.unit)}
         autoFocus={!moveId && materialId !== null}
       />

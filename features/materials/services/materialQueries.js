@@ -80,7 +80,7 @@ export function listMaterials(deps, houseId) {
 
 /** Returns the materials that have a warning, the soonest to run out first. */
 export function filterStockWarnings(materials) {
-  const getSortKey = ({ daysLeft }) => daysLeft ?? Number.MAX_SAFE_INTEGER;
+  const getSortKey = ({ stock, daysLeft }) => (stock === 0 ? -1 : (daysLeft ?? Number.MAX_SAFE_INTEGER));
   return materials.filter(({ hasWarning }) => hasWarning).sort((left, right) => getSortKey(left) - getSortKey(right));
 }
 

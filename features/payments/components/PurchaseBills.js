@@ -15,7 +15,7 @@ export default function PurchaseBills({ purchaseIds }) {
   const attachments = useLiveQuery(listPurchaseAttachments, purchaseIds).data ?? [];
   if (attachments.length === 0) return null;
   return (
-    <Section title="Bills that this pays" detail={formatCount(attachments.length, 'photo')}>
+    <Section title="Bills that this pays" detail={formatCount(attachments.length, 'file')}>
       <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
         <Row>
           {attachments.slice(0, MAX_TILE_COUNT).map((attachment, index) => (

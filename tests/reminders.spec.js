@@ -74,7 +74,7 @@ test('acceptance 3: after 9:00, an installment due in 3 days fires at once, and 
 test('the lead days and the switch in Settings move and cancel a reminder', async ({ app }) => {
   await addContract(app, '2027-01-20');
   await app.selectTab('Settings');
-  await app.pressButton('More days');
+  await app.pressButton(/^Increase days/);
   await expectScheduled(app, [{ fireTimeMs: getMorningTimeMs('2027-01-16') }]);
   await app.getControl('switch', /^Reminders at 9:00 am/).click();
   await expectScheduled(app, []);

@@ -11,6 +11,8 @@ import { LOCK_ROUTES } from './lock';
 import { MATERIAL_ROUTES } from './materials';
 import { PAYMENT_ROUTES } from './payments';
 import { PHOTO_ROUTES } from './photos';
+import { REPORT_ROUTES } from './reports';
+import { SEARCH_ROUTES } from './search';
 
 export const ROUTES = {
   ...CORE_ROUTES,
@@ -25,4 +27,6 @@ export const ROUTES = {
   ...LOCK_ROUTES,
   ...DIARY_ROUTES,
   ...MATERIAL_ROUTES,
+  ...REPORT_ROUTES,
+  ...SEARCH_ROUTES,
 };

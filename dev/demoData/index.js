@@ -5,6 +5,7 @@ import { addCalendarDays, getToday } from '../../utils/dates';
 import { generateDiary } from './diary';
 import { generateDocuments } from './documents';
 import { generateEstimates } from './estimates';
+import { generateExpenseImport } from './expenseImport';
 import { generateExpenses } from './expenses';
 import { generateHomeRecords } from './home';
 import { generateMaterials } from './materials';
@@ -34,6 +35,7 @@ const CONSTRUCTION_GENERATORS = [
   generateEstimates,
   generateDiary,
   generateMaterials,
+  generateExpenseImport,
 ];
 
 /** Resolves to a site: `{ house, vendors, dates, scale, random, today, hasMedia }`. dates lists the build's days. */

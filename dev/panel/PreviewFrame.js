@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xxl,
     padding: SPACING.lg,
-    backgroundColor: COLORS.border,
+    backgroundColor: COLORS.surfaceMuted,
   },
   phone: { width: 390, maxHeight: 844, borderRadius: 24, overflow: 'hidden', boxShadow: `0 8px 32px ${COLORS.scrim}` },
 });

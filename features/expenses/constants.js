@@ -128,7 +128,7 @@ export const PAYMENT_MODES = [
   {
     key: 'BankTransfer',
     label: 'Bank transfer',
-    synonyms: ['bank', 'neft', 'rtgs', 'imps', 'net banking', 'transfer'],
+    synonyms: ['bank', 'neft', 'rtgs', 'imps', 'net banking', 'transfer', 'online'],
   },
 ];
 

@@ -11,6 +11,8 @@ import { LOCK_SCREENS } from './lock';
 import { MATERIAL_SCREENS } from './materials';
 import { PAYMENT_SCREENS } from './payments';
 import { PHOTO_SCREENS } from './photos';
+import { REPORT_SCREENS } from './reports';
+import { SEARCH_SCREENS } from './search';
 
 export const STACK_SCREENS = {
   ...CORE_SCREENS,
@@ -25,4 +27,6 @@ export const STACK_SCREENS = {
   ...LOCK_SCREENS,
   ...DIARY_SCREENS,
   ...MATERIAL_SCREENS,
+  ...REPORT_SCREENS,
+  ...SEARCH_SCREENS,
 };

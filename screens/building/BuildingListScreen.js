@@ -16,7 +16,13 @@ export default function BuildingListScreen({ navigation }) {
   const addHouse = () => navigation.navigate(ROUTES.houseForm);
 
   return (
-    <Screen kind="root" title="Building">
+    <Screen
+      kind="root"
+      title="Building"
+      actions={[
+        { icon: 'search-outline', label: 'Search everything', onPress: () => navigation.navigate(ROUTES.search) },
+      ]}
+    >
       <BackupPrompt />
       <QueryStatus query={query} />
       {query.data?.length === 0 && (

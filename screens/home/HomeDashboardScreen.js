@@ -44,7 +44,10 @@ export default function HomeDashboardScreen({ navigation, route }) {
     <Screen
       title={house.name}
       subtitle={describeHouse(house)}
-      actions={[{ icon: 'create-outline', label: 'Edit house', onPress: () => openRoute(ROUTES.houseForm) }]}
+      actions={[
+        { icon: 'search-outline', label: 'Search this house', onPress: () => openRoute(ROUTES.search) },
+        { icon: 'create-outline', label: 'Edit house', onPress: () => openRoute(ROUTES.houseForm) },
+      ]}
     >
       <TotalCard
         label="Running cost, last 12 months"

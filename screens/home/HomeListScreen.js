@@ -14,7 +14,13 @@ export default function HomeListScreen({ navigation }) {
   const addHome = () => navigation.navigate(ROUTES.houseForm, { initialValues: { status: 'Completed' } });
 
   return (
-    <Screen kind="root" title="Home">
+    <Screen
+      kind="root"
+      title="Home"
+      actions={[
+        { icon: 'search-outline', label: 'Search everything', onPress: () => navigation.navigate(ROUTES.search) },
+      ]}
+    >
       <BackupPrompt />
       <QueryStatus query={query} />
       {query.data?.length === 0 && (

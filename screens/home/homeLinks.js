@@ -12,6 +12,7 @@ export const HOME_TILES = [
     params: { houseId: null },
   },
   { label: 'Parking', icon: 'car-outline', routeName: ROUTES.parkingList },
+  { label: 'Reports', icon: 'bar-chart-outline', routeName: ROUTES.reports },
   { label: 'Documents', icon: 'document-text-outline', routeName: ROUTES.documentList },
   { label: 'Contacts', icon: 'people-outline', routeName: ROUTES.contactList },
 ];

@@ -37,7 +37,10 @@ export default function HouseDashboardScreen({ navigation, route }) {
     <Screen
       title={isReadOnly ? 'Construction record' : house.name}
       subtitle={isReadOnly ? house.name : describeHouse(house)}
-      actions={[{ icon: 'create-outline', label: 'Edit house', onPress: () => openRoute(ROUTES.houseForm) }]}
+      actions={[
+        { icon: 'search-outline', label: 'Search this house', onPress: () => openRoute(ROUTES.search) },
+        { icon: 'create-outline', label: 'Edit house', onPress: () => openRoute(ROUTES.houseForm) },
+      ]}
     >
       <Column gap="sm">
         {isReadOnly && (

@@ -16,4 +16,5 @@ export const SECTION_TILES = [
   { label: 'Diary', icon: 'book-outline', routeName: ROUTES.diaryList },
   { label: 'Photos', icon: 'images-outline', routeName: ROUTES.photoTimeline },
   { label: 'Materials', icon: 'cube-outline', routeName: ROUTES.materialList },
+  { label: 'Reports', icon: 'bar-chart-outline', routeName: ROUTES.reports },
 ];

@@ -39,6 +39,13 @@ export default function CategoryBudgetScreen({ navigation, route }) {
     <RecordList
       title="Budget by category"
       subtitle={houseName}
+      actions={[
+        {
+          icon: 'share-outline',
+          label: 'Budget report',
+          onPress: () => navigation.navigate(ROUTES.reports, { houseId, report: 'BudgetSummary' }),
+        },
+      ]}
       query={query}
       rows={query.data?.categories ?? null}
       getRowKey={(row) => row.category}

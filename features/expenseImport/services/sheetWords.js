@@ -8,8 +8,6 @@ const MAX_TERM_WORD_COUNT = 3;
 // Directly before another term, these only qualify it: cement blocks, water pipe, bank cheque.
 const QUALIFIER_TERMS = new Set('cement steel iron wood water window door gate grill online bank'.split(' '));
 
-const ONLINE_MODE = { key: 'BankTransfer', label: 'Online', synonyms: [] };
-
 const STATUS_PATTERNS = {
   Paid: /^(?:paid|yes|y|true|done|cleared|settled)$/,
   Unpaid:
@@ -70,7 +68,7 @@ function createTermFinder(options) {
 }
 
 export const findCategoryTerm = createTermFinder(EXPENSE_CATEGORIES);
-export const findModeTerm = createTermFinder([...PAYMENT_MODES, ONLINE_MODE]);
+export const findModeTerm = createTermFinder(PAYMENT_MODES);
 
 /** Returns a function from text to the key of the pattern that it matches, or to undefined. */
 function createPatternFinder(patternsByKey) {

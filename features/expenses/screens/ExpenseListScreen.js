@@ -62,6 +62,11 @@ export default function ExpenseListScreen({ navigation, route }) {
           label: 'Import a sheet',
           onPress: () => openRoute(ROUTES.expenseImport),
         },
+        {
+          icon: 'share-outline',
+          label: 'Expenses report',
+          onPress: () => openRoute(ROUTES.reports, { report: 'Expenses', dateRange: filter.dateRange }),
+        },
       ]}
       query={expenseQuery}
       toolbar={<ExpenseFilters houseId={houseId} filter={filter} onChange={updateFilter} />}

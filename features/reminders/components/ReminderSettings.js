@@ -1,15 +1,11 @@
 // The Reminders section of Settings.
-import { StyleSheet } from 'react-native';
-import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
-import IconButton from '../../../components/common/IconButton';
 import ListRow from '../../../components/common/ListRow';
 import Notice from '../../../components/common/Notice';
 import QueryStatus from '../../../components/common/QueryStatus';
-import Row from '../../../components/common/Row';
 import Section from '../../../components/common/Section';
+import Stepper from '../../../components/common/Stepper';
 import SwitchRow from '../../../components/common/SwitchRow';
-import { SIZES } from '../../../constants/theme';
 import { useDeps } from '../../../contexts/DepsContext';
 import useIsNarrow from '../../../hooks/useIsNarrow';
 import useLiveQuery from '../../../hooks/useLiveQuery';
@@ -42,25 +38,13 @@ export default function ReminderSettings() {
               title="Payment reminder"
               subtitle={leadDayCount === 0 ? 'On the day it is due' : 'Days before it is due'}
               actions={
-                <Row gap="xs" role="group" aria-label="Days before a payment is due">
-                  <IconButton
-                    isOutlined
-                    icon="remove"
-                    label="Fewer days"
-                    isDisabled={leadDayCount <= MIN_LEAD_DAY_COUNT}
-                    onPress={() => setReminderLeadDays(deps, leadDayCount - 1)}
-                  />
-                  <AppText variant="strong" align="center" isNumeric aria-live="polite" style={styles.dayCount}>
-                    {leadDayCount}
-                  </AppText>
-                  <IconButton
-                    isOutlined
-                    icon="add"
-                    label="More days"
-                    isDisabled={leadDayCount >= MAX_LEAD_DAY_COUNT}
-                    onPress={() => setReminderLeadDays(deps, leadDayCount + 1)}
-                  />
-                </Row>
+                <Stepper
+                  label="days before a payment is due"
+                  value={leadDayCount}
+                  min={MIN_LEAD_DAY_COUNT}
+                  max={MAX_LEAD_DAY_COUNT}
+                  onChange={(dayCount) => setReminderLeadDays(deps, dayCount)}
+                />
               }
             />
           )}
@@ -77,7 +61,3 @@ export default function ReminderSettings() {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  dayCount: { minWidth: SIZES.iconLarge },
-});

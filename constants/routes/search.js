@@ -1,0 +1,5 @@
+// The search across records. The comment after a name lists its params.
+
+export const SEARCH_ROUTES = {
+  search: 'Search', // houseId?
+};

@@ -1,8 +1,9 @@
 // The picklists and limits of the diary.
+import { toThousandths } from '../../utils/quantities';
 
 export const MAX_VOICE_NOTE_SEC = 300;
 export const MAX_WORKER_COUNT = 999;
-export const THOUSANDTHS_PER_WORKER = 1000;
+export const THOUSANDTHS_PER_WORKER = toThousandths(1);
 export const WAVEFORM_BAR_COUNT = 28;
 export const WAVEFORM_MAX_LEVEL = 9;
 

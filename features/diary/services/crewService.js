@@ -2,9 +2,8 @@
 import { deleteRecord, insertRecord, updateRecord } from '../../../services/database/records';
 import { formatDate } from '../../../utils/dates';
 import { AppError } from '../../../utils/errors';
-import { scalePaise } from '../../../utils/money';
+import { calculatePricePaise, toThousandths } from '../../../utils/quantities';
 import { assertContactAvailable } from '../../contacts/services/contactService';
-import { THOUSANDTHS_PER_WORKER } from '../constants';
 
 const SETTLED_FIELD_NAMES = ['id', 'trade', 'workers', 'ratePaise', 'contactId'];
 
@@ -22,8 +21,8 @@ export const isCrewSettled = (crew) => Boolean(crew.purchaseId);
 
 /** Returns the diaryCrews columns, without id and purchaseId, of a validated crew of entry. */
 export function toCrewColumns(entry, { trade, workers, ratePaise = null, contactId = null }) {
-  const workerThousandths = workers * THOUSANDTHS_PER_WORKER;
-  const wagePaise = scalePaise(ratePaise ?? 0, workerThousandths, THOUSANDTHS_PER_WORKER);
+  const workerThousandths = toThousandths(workers);
+  const wagePaise = calculatePricePaise(workers, ratePaise ?? 0);
   return { houseId: entry.houseId, diaryId: entry.id, trade, workerThousandths, ratePaise, wagePaise, contactId };
 }
 

@@ -4,11 +4,11 @@ import { deleteRecord, insertRecord, insertRecords, updateRecord } from '../../.
 import { runTransaction } from '../../../services/database/transactions';
 import { formatDate, getToday } from '../../../utils/dates';
 import { AppError } from '../../../utils/errors';
+import { toThousandths } from '../../../utils/quantities';
 import { buildSearchText } from '../../../utils/text';
 import { parseFields } from '../../../utils/validation';
 import { assertConstructionEditable } from '../../houses/services/houseGuards';
 import { createPhotos, deletePhotos, updatePhotos } from '../../photos/services/photoService';
-import { THOUSANDTHS_PER_WORKER } from '../constants';
 import { SettledDayError, isCrewSettled, saveCrews } from './crewService';
 import { findDiaryEntry, getDiaryEntry } from './diaryQueries';
 import { countWorkers, diaryEntrySchema } from './diarySchema';
@@ -42,7 +42,7 @@ export function toEntryColumns(values) {
     workDone,
     visitors,
     issues,
-    workerThousandths: countWorkers(values) * THOUSANDTHS_PER_WORKER,
+    workerThousandths: toThousandths(countWorkers(values)),
     searchText: buildSearchText(workDone, visitors, issues),
   };
 }

@@ -20,8 +20,8 @@ const MIN_FULL_SIZE_WIDTH = 360;
 const PAID_LABELS = { amount: 'Amount', mode: 'Paid by', vendor: 'Paid to' };
 const REFUND_LABELS = { amount: 'Amount refunded', mode: 'Received by', vendor: 'Refunded by' };
 
-/** @param props.vendorProps Further props of the vendor's ContactField. */
-export default function BillFields({ houseId, isNew, isPayLater, vendorProps, children }) {
+/** @param props.vendorProps Further props of the vendor's ContactField; dateProps are those of the DateField. */
+export default function BillFields({ houseId, isNew, isPayLater, vendorProps, dateProps, children }) {
   const form = useFormContext();
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < MIN_FULL_SIZE_WIDTH;
@@ -55,7 +55,7 @@ export default function BillFields({ houseId, isNew, isPayLater, vendorProps, ch
       {!isPayLater && <ChoiceField name="mode" label={labels.mode} options={PAYMENT_MODES} />}
       <Column gap="sm">
         <Row isEqualWidth>
-          <DateField name="date" label="Date" isCompact={isCompact} />
+          <DateField name="date" label="Date" isCompact={isCompact} {...dateProps} />
           <ContactField
             name="contactId"
             label={isPayLater ? 'Owed to' : labels.vendor}

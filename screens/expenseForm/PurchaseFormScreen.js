@@ -1,5 +1,6 @@
 // Adds, edits or shows a purchase on a vendor's Credit account. An opening balance is one too.
 import { useWatch } from 'react-hook-form';
+import Notice from '../../components/common/Notice';
 import DateField from '../../components/forms/DateField';
 import MoreSection from '../../components/forms/MoreSection';
 import RecordForm from '../../components/forms/RecordForm';
@@ -16,14 +17,40 @@ import {
   purchaseSchema,
   updatePurchase,
 } from '../../features/payments/services/creditService';
+import { findSettledDays } from '../../features/payments/services/wagePurchases';
+import useLiveQuery from '../../hooks/useLiveQuery';
+import { formatPeriod } from '../../utils/dates';
+import { formatCount } from '../../utils/numbers';
 import { resolveDuplicate } from './balanceDialogs';
 import BillFields from './BillFields';
 
-function PurchaseFields({ houseId, isNew }) {
+function describeSettledDays({ dayCount, startDate, endDate }) {
+  return `${formatCount(dayCount, 'day')} (${formatPeriod(startDate, endDate)})`;
+}
+
+async function confirmPurchaseDeletion(deps, purchaseId) {
+  const settledDays = await findSettledDays(deps, purchaseId);
+  return confirmDeletion({
+    title: 'Delete this purchase?',
+    message: settledDays
+      ? `The wages of ${describeSettledDays(settledDays)} return to the wage sheet, unsettled. What you paid is deducted when you settle again. Its bill photos are deleted.`
+      : 'Its bill photos go with it. Payments and returns stay on the vendor’s account.',
+  });
+}
+
+function PurchaseFields({ houseId, purchaseId }) {
+  const settledDays = useLiveQuery(findSettledDays, purchaseId).data;
+  const lockedProps = settledDays && { isDisabled: true };
   const isSplit = useWatch({ name: 'parts', compute: (parts) => parts.length > 0 });
   return (
     <>
-      <BillFields houseId={houseId} isNew={isNew} isPayLater>
+      <BillFields houseId={houseId} isNew={!purchaseId} isPayLater dateProps={lockedProps} vendorProps={lockedProps}>
+        {settledDays && (
+          <Notice
+            icon="lock-closed-outline"
+            message={`This settles the wages of ${describeSettledDays(settledDays)}, so its date and who is owed come from the diary.`}
+          />
+        )}
         <DateField name="dueDate" label="Due date" isOptional hint="This is owed, and not spent until you pay" />
       </BillFields>
       <MoreSection summary="Split" isInUse={isSplit}>
@@ -51,11 +78,7 @@ export default function PurchaseFormScreen({ route }) {
       { purchaseId },
       {
         label: 'Delete purchase',
-        confirm: () =>
-          confirmDeletion({
-            title: 'Delete this purchase?',
-            message: 'Its bill photos go with it. Payments and returns stay on the vendor’s account.',
-          }),
+        confirm: (deps) => confirmPurchaseDeletion(deps, purchaseId),
         run: (deps) => deletePurchase(deps, purchaseId),
       },
     ),
@@ -68,7 +91,7 @@ export default function PurchaseFormScreen({ route }) {
       schema={purchaseSchema}
       isReadOnly={isCompleted}
     >
-      <PurchaseFields houseId={houseId} isNew={!purchaseId} />
+      <PurchaseFields houseId={houseId} purchaseId={purchaseId} />
       {Boolean(purchaseId) && <DeliveryFootnote purchaseId={purchaseId} />}
     </RecordForm>
   );

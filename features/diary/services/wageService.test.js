@@ -4,7 +4,7 @@ import { createContact, deleteContact } from '../../contacts/services/contactSer
 import { HouseStatusError } from '../../houses/services/houseGuards';
 import { completeHouse, createHouse } from '../../houses/services/houseService';
 import { mergeContacts } from '../../payments/services/contactMerge';
-import { createAdvance, deletePurchase } from '../../payments/services/creditService';
+import { createAdvance, deletePurchase, updatePurchase } from '../../payments/services/creditService';
 import { recordPayment } from '../../payments/services/paymentService';
 import { SettledDayError } from './crewService';
 import { getCrewDefaults } from './diaryQueries';
@@ -136,4 +136,16 @@ it('lists the wages of an archived payee, and does not settle them for a Complet
   await completeHouse(deps, { houseId, handoverDate: '2027-01-07' });
   await expect(settleSheet()).rejects.toThrow(HouseStatusError);
   expect(await listUnsettledWages(deps, houseId)).toMatchObject([{ contactId, unsettledPaise: 180_000 }]);
+});
+
+it('refuses another vendor or date for a wage purchase, and shows an edited amount on the sheet', async () => {
+  await addDay('2027-01-04', {});
+  const { id } = await settleSheet();
+  const otherContact = await createContact(deps, { name: 'Helper team' });
+  await expect(updatePurchase(deps, id, { contactId: otherContact.id })).rejects.toMatchObject({ field: 'contactId' });
+  await expect(updatePurchase(deps, id, { date: '2027-01-01' })).rejects.toMatchObject({ field: 'date' });
+
+  await updatePurchase(deps, id, { amountPaise: 200_000, dueDate: '2027-01-10' });
+  expect(await listWageSettlements(deps, { houseId, contactId })).toMatchObject([{ id, amountPaise: 200_000 }]);
+  expect(await getSheet()).toMatchObject({ unsettledPaise: 0, creditOwedPaise: 200_000 });
 });

@@ -18,6 +18,7 @@ import {
 import { getBillTotalPaise } from '../../expenses/services/gst';
 import { assertConstructionEditable } from '../../houses/services/houseGuards';
 import { vendorIdSchema } from './contractSchema';
+import { assertWageFieldsUnchanged } from './wagePurchases';
 
 export { deleteInstallment as deletePurchase } from './installmentService';
 
@@ -103,14 +104,16 @@ export function createPurchase(deps, fields) {
   );
 }
 
-/** Updates a purchase and keeps its id. After a change of vendor, its payments stay with the vendor who got them. */
+/**
+ * Updates a purchase and keeps its id. After a change of vendor, its payments stay with the vendor who got them.
+ * @throws {AppError} If the purchase settles wages and fields changes its vendor or date.
+ */
 export function updatePurchase(deps, id, fields) {
   return runTransaction(deps, async (deps) => {
-    const row = await writePurchase(
-      deps,
-      parseBillUpdate(purchaseSchema, fields, await getPurchaseFormValues(deps, id)),
-      id,
-    );
+    const storedPurchase = await getPurchaseFormValues(deps, id);
+    const purchase = parseBillUpdate(purchaseSchema, fields, storedPurchase);
+    await assertWageFieldsUnchanged(deps, id, purchase, storedPurchase);
+    const row = await writePurchase(deps, purchase, id);
     await deps.database.run(sql`
       UPDATE expenses SET installmentId = NULL WHERE installmentId = ${id} AND scheduleId <> ${row.scheduleId}`);
     return row;

@@ -128,3 +128,18 @@ test('mounts only the visible rows of a long sheet', async ({ app, page }) => {
   await app.pressButton('Import 5,000 expenses');
   await expect(app.getControl('group', 'Imported')).toContainText('₹45,00,000');
 });
+
+test('offers to link the rows of a vendor who has a contract, and counts them before an undo', async ({ app }) => {
+  const { id: contactId } = await app.callService('createContact', { houseId, name: 'Marutham Cements' });
+  await app.callService('createSchedule', { houseId, contactId, totalPaise: 10000000 });
+  await chooseSheet(app, SHEET);
+  await app.pressButton('Import 3 expenses');
+  await expect(app.getButton(/^Link expenses/)).toHaveCount(1);
+  for (const buttonName of ['Link expenses of Marutham Cements', 'Tick all', 'Link 1'])
+    await app.pressButton(buttonName);
+  await expect(app.getButton('Undo import')).toBeVisible();
+  await expect(app.getButton(/^Link expenses/)).toHaveCount(0);
+  expect(await app.callService('getOwedPaise', houseId)).toBe(5900000);
+  await app.pressButton('Undo import');
+  await expect(app.dialog).toContainText('1 is now a payment on a contract or credit account');
+});

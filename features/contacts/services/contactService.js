@@ -17,6 +17,7 @@ import {
 } from '../../../utils/validation';
 import { getHouse } from '../../houses/services/houseService';
 import { CONTACT_KINDS } from '../constants';
+import { buildUnusedContactCondition, deleteImportMarker } from './contactUsage';
 
 export const contactSchema = z.object({
   houseId: idSchema.nullable(),
@@ -51,7 +52,9 @@ async function assertUnusedByOtherHouses(deps, contactId, houseId) {
 /** @throws {AppError} If fields.houseId narrows the contact to one house while records of another refer to it. */
 export function updateContact(deps, id, fields) {
   return runTransaction(deps, async (deps) => {
-    const contact = parseFields(contactSchema, fields, await getContact(deps, id));
+    const storedContact = await getContact(deps, id);
+    const contact = parseFields(contactSchema, fields, storedContact);
+    if (contact.houseId !== storedContact.houseId) await deleteImportMarker(deps, id);
     if (contact.houseId !== null) await assertUnusedByOtherHouses(deps, id, contact.houseId);
     return updateRecord(deps, 'contacts', id, toColumns(contact));
   });
@@ -62,7 +65,10 @@ export function setContactArchived(deps, id, isArchived) {
 }
 
 export async function isContactReferenced(deps, id) {
-  return (await listReferringHouseIds(deps, 'contacts', id)).length > 0;
+  const unusedCondition = await buildUnusedContactCondition(deps);
+  return (
+    (await deps.database.getValue(sql`SELECT count(*) FROM contacts WHERE id = ${id} AND NOT (${unusedCondition})`)) > 0
+  );
 }
 
 /** Deletes the contact, or archives it if any record refers to it. */

@@ -1,4 +1,5 @@
 // A contact that received expenses from an import.
+import Button from '../../../components/common/Button';
 import ListRow from '../../../components/common/ListRow';
 import { findOption } from '../../../utils/collections';
 import { formatRupees } from '../../../utils/money';
@@ -7,10 +8,10 @@ import { joinDetails } from '../../../utils/text';
 import { CONTACT_KINDS } from '../../contacts/constants';
 
 /**
- * Other props, such as `actions`, go to ListRow.
  * @param props.contact A member of the `contacts` of getExpenseImport.
+ * @param props.onLink If set, adds a Link button.
  */
-export default function ImportedContactRow({ contact, ...rowProps }) {
+export default function ImportedContactRow({ contact, onPress, onLink }) {
   return (
     <ListRow
       icon={findOption(CONTACT_KINDS, contact.kind).icon}
@@ -20,8 +21,19 @@ export default function ImportedContactRow({ contact, ...rowProps }) {
         formatCount(contact.expenseCount, 'expense'),
         contact.isCreated && 'New contact',
       )}
-      hasChevron={!rowProps.actions}
-      {...rowProps}
+      hasChevron={!onLink}
+      onPress={onPress}
+      actions={
+        onLink && (
+          <Button
+            variant="secondary"
+            isCompact
+            label="Link"
+            aria-label={`Link expenses of ${contact.name}`}
+            onPress={onLink}
+          />
+        )
+      }
     />
   );
 }

@@ -1,5 +1,7 @@
 // Shows what the import route.params.importId added and who was paid, and undoes it.
 import Button from '../../../components/common/Button';
+import Column from '../../../components/common/Column';
+import Notice from '../../../components/common/Notice';
 import RecordList from '../../../components/common/RecordList';
 import Row from '../../../components/common/Row';
 import { confirmDeletion } from '../../../components/overlays/dialogs';
@@ -21,12 +23,17 @@ const NO_CONTACTS = {
   message: 'To say who was paid, open the expense and fill in “Paid to”.',
 };
 
+const LINK_MESSAGE =
+  'Did some of these pay a contract or credit account? Tap Link beside the vendor, so that nothing is paid twice.';
+
 export default function ImportResultScreen({ navigation, route }) {
   const { houseId, importId } = route.params;
   const deps = useDeps();
   const { houseName, isCompleted } = useHouse(houseId);
   const importQuery = useLiveQuery(getExpenseImport, importId);
   const expenseImport = importQuery.data;
+  const isLinkOffered = (contact) => !isCompleted && contact.linkableCount > 0;
+  const openLinking = (contact) => navigation.navigate(ROUTES.expenseLinking, { houseId, contactId: contact.id });
 
   async function undoImport() {
     const impact = await runLongTask({ title: 'Checking the import' }, () => getUndoImpact(deps, importId));
@@ -46,12 +53,17 @@ export default function ImportResultScreen({ navigation, route }) {
       rows={expenseImport?.contacts}
       header={
         expenseImport && (
-          <ImportTotalCard
-            label="Imported"
-            expenseCount={expenseImport.expenseCount}
-            totalPaise={expenseImport.totalPaise}
-            detail={`From ${expenseImport.fileName}, on ${formatDate(expenseImport.date)}`}
-          />
+          <Column gap="sm">
+            <ImportTotalCard
+              label="Imported"
+              expenseCount={expenseImport.expenseCount}
+              totalPaise={expenseImport.totalPaise}
+              detail={`From ${expenseImport.fileName}, on ${formatDate(expenseImport.date)}`}
+            />
+            {expenseImport.contacts.some(isLinkOffered) && (
+              <Notice tone="accent" icon="link-outline" message={LINK_MESSAGE} />
+            )}
+          </Column>
         )
       }
       getSection={() => ({ title: 'Paid to' })}
@@ -59,6 +71,7 @@ export default function ImportResultScreen({ navigation, route }) {
         <ImportedContactRow
           contact={contact}
           onPress={() => navigation.push(ROUTES.expenseList, { houseId, contactId: contact.id })}
+          onLink={isLinkOffered(contact) ? () => openLinking(contact) : undefined}
         />
       )}
       emptyState={NO_CONTACTS}

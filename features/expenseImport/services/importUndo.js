@@ -1,37 +1,34 @@
 // Undoes an import as a whole, and says beforehand what goes with it.
-import sql, { empty } from 'sql-template-tag';
-import { buildValueList, joinConditions } from '../../../services/database/queries';
-import { deleteRecord, getRecord, quoteIdentifier } from '../../../services/database/records';
+import sql from 'sql-template-tag';
+import { buildValueList } from '../../../services/database/queries';
+import { deleteRecord, getRecord } from '../../../services/database/records';
 import { readSnapshot, runTransaction } from '../../../services/database/transactions';
 import { formatRupees } from '../../../utils/money';
-import { formatCount } from '../../../utils/numbers';
+import { formatCount, formatNumber } from '../../../utils/numbers';
+import { buildUnusedContactCondition } from '../../contacts/services/contactUsage';
 import { assertConstructionEditable } from '../../houses/services/houseGuards';
 import { buildImportedExpenseSource } from './expenseImportQueries';
 
 /** Lists the ids of contacts that the import created, that have gained no details, and that only its expenses name. */
 async function listRemovableContactIds(deps, importId) {
-  const references = await deps.database.getAll(sql`
-    SELECT tables.name AS tableName, foreignKeys."from" AS columnName
-    FROM sqlite_schema AS tables, pragma_foreign_key_list(tables.name) AS foreignKeys
-    WHERE tables.type = 'table' AND foreignKeys."table" = 'contacts' AND tables.name <> 'importedContacts'`);
   const otherExpenseCondition = sql`AND NOT EXISTS (
     SELECT 1 FROM importedRows WHERE expenseId = referrers.groupId AND importId = ${importId})`;
-  const conditions = references.map(
-    ({ tableName, columnName }) => sql`NOT EXISTS (
-      SELECT 1 FROM ${quoteIdentifier(tableName)} AS referrers
-      WHERE referrers.${quoteIdentifier(columnName)} = contacts.id
-      ${tableName === 'expenses' ? otherExpenseCondition : empty})`,
-  );
+  const unusedCondition = await buildUnusedContactCondition(deps, { expenses: otherExpenseCondition });
   return deps.database.getJson(sql`
     SELECT json_group_array(contacts.id) FROM importedContacts JOIN contacts ON contacts.id = contactId
-    WHERE importId = ${importId} AND houseId IS NOT NULL AND phone = '' AND note = '' AND ${joinConditions(conditions)}`);
+    WHERE importId = ${importId} AND houseId IS NOT NULL AND phone = '' AND note = '' AND ${unusedCondition}`);
 }
 
-/** Resolves to what undoExpenseImport would delete: `{ expenseCount, totalPaise, editedCount, attachmentCount, contactCount }`. */
+/**
+ * Resolves to what undoExpenseImport would delete:
+ * `{ expenseCount, totalPaise, paymentCount, editedCount, attachmentCount, contactCount }`.
+ * paymentCount counts the expenses that are linked to a schedule.
+ */
 export function getUndoImpact(deps, importId) {
   return readSnapshot(deps, async (deps) => ({
     ...(await deps.database.getFirst(sql`
       SELECT count(*) AS expenseCount, coalesce(sum(isEdited), 0) AS editedCount,
+        count((SELECT scheduleId FROM expenses WHERE id = links.expenseId)) AS paymentCount,
         coalesce(sum((SELECT count(*) FROM attachments WHERE expenseId = links.expenseId)), 0) AS attachmentCount,
         (SELECT coalesce(sum(expenses.amountPaise), 0) ${buildImportedExpenseSource(importId)}) AS totalPaise
       FROM importedRows AS links WHERE importId = ${importId} AND expenseId IS NOT NULL`)),
@@ -39,17 +36,23 @@ export function getUndoImpact(deps, importId) {
   }));
 }
 
+function describeDeletedExpenses({ expenseCount, totalPaise, paymentCount }) {
+  if (expenseCount === 0) return 'The expenses from this import are already deleted.';
+  const summary = `This deletes ${formatCount(expenseCount, 'expense')}, ${formatRupees(totalPaise)} in all.`;
+  if (paymentCount === 0) return summary;
+  const paymentText = `${formatNumber(paymentCount)} ${paymentCount === 1 ? 'is now a payment' : 'are now payments'}`;
+  return `${summary} ${paymentText} on a contract or credit account, and will no longer count as paid.`;
+}
+
 /** Returns the owner's text for the result of getUndoImpact. */
-export function describeUndoImpact({ expenseCount, totalPaise, editedCount, attachmentCount, contactCount }) {
+export function describeUndoImpact(impact) {
+  const { editedCount, attachmentCount, contactCount } = impact;
   const dependents = [
     editedCount > 0 && `your later changes to ${formatCount(editedCount, 'expense')}`,
     attachmentCount > 0 && `${formatCount(attachmentCount, 'bill photo')} added since`,
     contactCount > 0 && `${formatCount(contactCount, 'contact')} that only this import uses`,
   ].filter(Boolean);
-  const summary =
-    expenseCount > 0
-      ? `This deletes ${formatCount(expenseCount, 'expense')}, ${formatRupees(totalPaise)} in all.`
-      : 'The expenses from this import are already deleted.';
+  const summary = describeDeletedExpenses(impact);
   return dependents.length > 0 ? [`${summary} These go too:`, ...dependents].join('\n• ') : summary;
 }
 

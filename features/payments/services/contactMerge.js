@@ -6,6 +6,7 @@ import { runTransaction } from '../../../services/database/transactions';
 import { AppError } from '../../../utils/errors';
 import { getDialString } from '../../../utils/phoneNumbers';
 import { getContact } from '../../contacts/services/contactService';
+import { mergeImportMarkers } from '../../contacts/services/contactUsage';
 
 async function mergeRecords(deps, table, { sourceId, targetId }) {
   await reassignReferences(deps, table, sourceId, targetId);
@@ -40,6 +41,7 @@ export function mergeContacts(deps, { sourceId, targetId }) {
       FROM paymentSchedules AS source JOIN paymentSchedules AS target USING (houseId, kind)
       WHERE kind = 'Credit' AND source.contactId = ${sourceId} AND target.contactId = ${targetId}`);
     for (const accountPair of accountPairs) await mergeRecords(deps, 'paymentSchedules', accountPair);
+    await mergeImportMarkers(deps, { sourceId, targetId });
     await mergeRecords(deps, 'contacts', { sourceId, targetId });
     return updateRecord(deps, 'contacts', targetId, columns);
   });

@@ -1,0 +1,35 @@
+// Decides whether a contact is in use. A row of importedContacts only marks a contact's origin, so it is not a use.
+import sql, { empty } from 'sql-template-tag';
+import { joinConditions } from '../../../services/database/queries';
+import { quoteIdentifier } from '../../../services/database/records';
+
+/**
+ * Resolves to a condition that holds for a row of `contacts` that no record refers to.
+ * @param filtersByTable Maps a table name to an `AND …` clause that limits which of its rows, `referrers`, count.
+ */
+export async function buildUnusedContactCondition(deps, filtersByTable = {}) {
+  const references = await deps.database.getAll(sql`
+    SELECT tables.name AS tableName, foreignKeys."from" AS columnName
+    FROM sqlite_schema AS tables, pragma_foreign_key_list(tables.name) AS foreignKeys
+    WHERE tables.type = 'table' AND foreignKeys."table" = 'contacts' AND tables.name <> 'importedContacts'`);
+  return joinConditions(
+    references.map(
+      ({ tableName, columnName }) => sql`NOT EXISTS (
+        SELECT 1 FROM ${quoteIdentifier(tableName)} AS referrers
+        WHERE referrers.${quoteIdentifier(columnName)} = contacts.id ${filtersByTable[tableName] ?? empty})`,
+    ),
+  );
+}
+
+/** Makes undoing the import that created the contact keep it. Needs the deps of a transaction. */
+export function deleteImportMarker(deps, contactId) {
+  return deps.database.run(sql`DELETE FROM importedContacts WHERE contactId = ${contactId}`);
+}
+
+/** Prepares a merge: targetId stays marked only if one import created both contacts. Needs the deps of a transaction. */
+export async function mergeImportMarkers(deps, { sourceId, targetId }) {
+  await deps.database.run(sql`
+    DELETE FROM importedContacts WHERE contactId = ${targetId}
+      AND importId IS NOT (SELECT importId FROM importedContacts WHERE contactId = ${sourceId})`);
+  await deleteImportMarker(deps, sourceId);
+}

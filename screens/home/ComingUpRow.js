@@ -2,6 +2,7 @@
 import UpcomingRow from '../../features/houses/components/UpcomingRow';
 import AmcEndRow from '../../features/maintenance/components/AmcEndRow';
 import NextServiceRow from '../../features/maintenance/components/NextServiceRow';
+import ConstructionDueRow from '../../features/payments/components/ConstructionDueRow';
 import ExpectedBillRow from '../../features/utilityBills/components/ExpectedBillRow';
 import UnpaidBillRow from '../../features/utilityBills/components/UnpaidBillRow';
 
@@ -10,6 +11,8 @@ function WarrantyEndRow({ item }) {
 }
 
 const ROWS_BY_KIND = {
+  Installment: ConstructionDueRow,
+  Balance: ConstructionDueRow,
   Bill: UnpaidBillRow,
   ExpectedBill: ExpectedBillRow,
   Service: NextServiceRow,

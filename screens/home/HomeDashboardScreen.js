@@ -73,6 +73,14 @@ export default function HomeDashboardScreen({ navigation, route }) {
             subtitle="Services, AMCs, bills and warranties appear here in time."
           />
         )}
+        {budget.owedPaise > 0 && (
+          <ListRow
+            title="Still owed for construction"
+            value={formatSummary(budget.owedPaise)}
+            hasChevron
+            onPress={() => openRoute(ROUTES.scheduleList)}
+          />
+        )}
       </UpcomingSection>
       <TileGrid
         tiles={HOME_TILES.map((tile) => ({ ...tile, onPress: () => openRoute(tile.routeName, tile.params) }))}

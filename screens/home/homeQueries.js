@@ -6,6 +6,7 @@ import { mergeUpcomingItems } from '../../features/houses/services/homeScope';
 import { getHouse, listHouses } from '../../features/houses/services/houseService';
 import { listUpcomingAmcs } from '../../features/maintenance/services/amcService';
 import { listUpcomingServices } from '../../features/maintenance/services/maintenanceQueries';
+import { listBalanceItems, listUpcomingInstallments } from '../../features/payments/services/constructionDues';
 import { getCoverPath } from '../../features/photos/services/photoSummaries';
 import { listExpectedBills } from '../../features/utilityBills/services/expectedBills';
 import { listUnpaidBills } from '../../features/utilityBills/services/utilityBillQueries';
@@ -19,6 +20,7 @@ const RUNNING_COST_MONTH_COUNT = 12;
 
 // The sources of "Coming up". homeScope.js describes their items, and ComingUpRow draws each kind.
 const UPCOMING_SOURCES = [
+  listUpcomingInstallments,
   listUnpaidBills,
   listExpectedBills,
   listUpcomingServices,
@@ -60,13 +62,29 @@ export async function getRunningCost(deps, houseId) {
   return { totalPaise, maintenancePaise, billPaise, monthlyPaise: roundToRupee(scalePaise(totalPaise, 1, monthCount)) };
 }
 
+/** Lists the items of listComingUp for one house, then the balance of each other schedule on which something is owed. */
+async function listDashboardItems(deps, house, { endDate, limit }) {
+  const dueItems = await listComingUp(deps, { houseId: house.id, endDate, limit });
+  if (dueItems.length === limit) return dueItems;
+  const isUnlisted = ({ scheduleId }) => !dueItems.some((item) => item.scheduleId === scheduleId);
+  return [...dueItems, ...(await listBalanceItems(deps, house)).filter(isUnlisted)].slice(0, limit);
+}
+
+/** Lists everything that the house has due up to endDate, followed by all of its construction balances. */
+export function listHouseComingUp(deps, { houseId, endDate }) {
+  return readSnapshot(deps, async (deps) => [
+    ...(await listComingUp(deps, { houseId, endDate })),
+    ...(await listBalanceItems(deps, await getHouse(deps, houseId))),
+  ]);
+}
+
 /** Resolves to `{ house, runningCost, comingUp }`, with at most limit items in comingUp. */
 async function summarizeHome(deps, house, limit) {
   const endDate = addCalendarDays(getToday(deps), COMING_UP_DAY_COUNT);
   return {
     house,
     runningCost: await getRunningCost(deps, house.id),
-    comingUp: await listComingUp(deps, { houseId: house.id, endDate, limit }),
+    comingUp: await listDashboardItems(deps, house, { endDate, limit }),
   };
 }
 

@@ -14,8 +14,9 @@ import { joinDetails } from '../../../utils/text';
 
 const URGENT_DAY_COUNT = 7;
 
-/** Returns the props of the Badge for an item that is due on date. */
+/** Returns the props of the Badge for an item that is due on date, which is null for an undated balance. */
 export function getDueBadge(date, today, pastLabel = 'Overdue') {
+  if (date === null) return { label: 'No date', tone: 'neutral' };
   const dayCount = countDaysBetween(today, date);
   if (dayCount < 0) return { label: pastLabel, tone: 'danger' };
   return {
@@ -54,7 +55,7 @@ export default function UpcomingRow({ item, dateLabel = 'Due', pastLabel, detail
       title={joinDetails(item.title, item.amountPaise && formatRupees(item.amountPaise))}
       titleLineCount={0}
       subtitleAccessory={<Badge {...getDueBadge(item.date, today, pastLabel)} />}
-      subtitle={joinDetails(`${dateLabel} ${formatDate(item.date)}`, detail)}
+      subtitle={joinDetails(item.date && `${dateLabel} ${formatDate(item.date)}`, detail)}
       onPress={menu ? openMenu : openRecord}
       actions={
         <Button

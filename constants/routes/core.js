@@ -11,4 +11,5 @@ export const CORE_ROUTES = {
   houseDashboard: 'HouseDashboard', // houseId
   homeDashboard: 'HomeDashboard', // houseId
   houseForm: 'HouseForm', // houseId to edit, or initialValues
+  handover: 'Handover', // houseId
 };

@@ -1,4 +1,5 @@
 // The construction dashboard of route.params.houseId. For a completed house it is the read-only construction record.
+import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Column from '../../components/common/Column';
 import ListRow from '../../components/common/ListRow';
@@ -59,6 +60,14 @@ export default function HouseDashboardScreen({ navigation, route }) {
         onOpenAll={() => openRoute(ROUTES.materialList)}
       />
       <TileGrid tiles={SECTION_TILES.map(toTile)} />
+      {!isReadOnly && (
+        <Button
+          variant="secondary"
+          icon="checkmark-circle-outline"
+          label="Mark Completed"
+          onPress={() => openRoute(ROUTES.handover)}
+        />
+      )}
       <CategorySpending categoryTotals={categoryTotals} onOpenBudget={() => openRoute(ROUTES.categoryBudgets)} />
       <FundSummaryCard funds={funds} onPress={() => openRoute(ROUTES.fundReceiptList)} />
       <Card isList>

@@ -8,17 +8,22 @@ import NumberField from '../../../components/forms/NumberField';
 import TextField from '../../../components/forms/TextField';
 import useToday from '../../../hooks/useToday';
 import { HOUSE_STATUSES } from '../constants';
+import { getStatusTransition } from '../services/statusTransitions';
 import PlotAreaField from './PlotAreaField';
 
-export default function HouseFields({ isNew }) {
+const COMPLETION_HINT = 'After Save, you check what is owed and confirm the handover.';
+const REOPENING_HINT =
+  'Reopening hides maintenance, appliances, bills, warranties and parking. It deletes none of them.';
+
+/** @param props.storedStatus The saved status of an existing house. */
+export default function HouseFields({ isNew, storedStatus }) {
   const form = useFormContext();
   const today = useToday();
-  const isCompleted = useWatch({ name: 'status' }) === 'Completed';
+  const houseStatus = useWatch({ name: 'status' });
+  const { isCompleting, isReopening } = getStatusTransition(storedStatus, houseStatus);
 
-  function handleStatusChange(houseStatus) {
-    if (houseStatus !== 'Completed') return;
-    if (!isNew) form.setValue('handoverDate', form.getValues('handoverDate') ?? today);
-    else if (form.getValues('startDate') === today) form.setValue('startDate', null);
+  function handleStatusChange(newStatus) {
+    if (isNew && newStatus === 'Completed' && form.getValues('startDate') === today) form.setValue('startDate', null);
   }
 
   return (
@@ -36,10 +41,18 @@ export default function HouseFields({ isNew }) {
       </Row>
       <PlotAreaField />
       <MoneyField name="budgetPaise" label="Budget" hint="You can leave this empty." />
-      <ChoiceField name="status" label="Status" options={HOUSE_STATUSES} onChange={handleStatusChange} />
+      <ChoiceField
+        name="status"
+        label="Status"
+        options={HOUSE_STATUSES}
+        hint={(isCompleting && COMPLETION_HINT) || (isReopening && REOPENING_HINT)}
+        onChange={handleStatusChange}
+      />
       <Row isEqualWidth>
         <DateField name="startDate" label="Start date" isOptional />
-        {isCompleted && <DateField name="handoverDate" label="Handover date" isOptional />}
+        {houseStatus === 'Completed' && !isCompleting && (
+          <DateField name="handoverDate" label="Handover date" isOptional />
+        )}
       </Row>
     </>
   );

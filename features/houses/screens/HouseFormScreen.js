@@ -1,6 +1,7 @@
 // Adds a house, or edits or deletes route.params.houseId.
 import RecordForm from '../../../components/forms/RecordForm';
-import { confirmDeletion } from '../../../components/overlays/dialogs';
+import { confirmAction, confirmDeletion } from '../../../components/overlays/dialogs';
+import { ROUTES } from '../../../constants/routes';
 import { formatCount } from '../../../utils/numbers';
 import HouseFields from '../components/HouseFields';
 import useHouse from '../hooks/useHouse';
@@ -10,10 +11,12 @@ import {
   countHouseRecords,
   createHouse,
   deleteHouse,
+  getHouse,
   getHouseDefaults,
   getHouseFormValues,
   updateHouse,
 } from '../services/houseService';
+import { countHomeRecords, describeReopening, getStatusTransition } from '../services/statusTransitions';
 
 async function confirmHouseDeletion(deps, house) {
   const title = `Delete ${house.name}?`;
@@ -26,10 +29,35 @@ async function confirmHouseDeletion(deps, house) {
   });
 }
 
+async function confirmReopening(deps, house) {
+  const message = describeReopening(house, await countHomeRecords(deps, house.id));
+  return confirmAction({ title: `Reopen ${house.name}?`, message, confirmLabel: 'Reopen', cancelLabel: 'Not now' });
+}
+
 export default function HouseFormScreen({ navigation, route }) {
   const { houseId, initialValues } = route.params ?? {};
   const { house } = useHouse(houseId);
   const { showDashboard, showHouseList } = useHouseNavigation();
+
+  async function confirmEdit(deps, values) {
+    const storedHouse = await getHouse(deps, houseId);
+    const { isReopening } = getStatusTransition(storedHouse.status, values.status);
+    return (!isReopening || (await confirmReopening(deps, storedHouse))) && values;
+  }
+
+  // A change to Completed saves only the other fields; the handover screen sets the status.
+  async function saveEdit(deps, values) {
+    const storedStatus = (await getHouse(deps, houseId)).status;
+    const transition = getStatusTransition(storedStatus, values.status);
+    const fields = transition.isCompleting ? { ...values, status: storedStatus } : values;
+    return { ...transition, savedHouse: await updateHouse(deps, houseId, fields) };
+  }
+
+  function closeEdit({ savedHouse, isCompleting, isReopening }) {
+    if (isCompleting) navigation.replace(ROUTES.handover, { houseId });
+    else if (isReopening) showDashboard(savedHouse);
+    else navigation.goBack();
+  }
 
   const addProps = {
     title: initialValues?.status === 'Completed' ? 'Add an existing home' : 'Add a house',
@@ -40,8 +68,9 @@ export default function HouseFormScreen({ navigation, route }) {
   const editProps = {
     title: 'Edit house',
     loadValues: (deps) => getHouseFormValues(deps, houseId),
-    onSave: (deps, values) => updateHouse(deps, houseId, values),
-    onSaved: (savedHouse) => (savedHouse.status === house.status ? navigation.goBack() : showDashboard(savedHouse)),
+    confirmSave: confirmEdit,
+    onSave: saveEdit,
+    onSaved: closeEdit,
     deletion: {
       label: 'Delete house',
       confirm: (deps) => confirmHouseDeletion(deps, house),
@@ -52,7 +81,7 @@ export default function HouseFormScreen({ navigation, route }) {
 
   return (
     <RecordForm schema={houseSchema} {...(houseId ? editProps : addProps)}>
-      <HouseFields isNew={!houseId} />
+      <HouseFields isNew={!houseId} storedStatus={house?.status} />
     </RecordForm>
   );
 }

@@ -30,3 +30,7 @@ export const houseSchema = z
   .superRefine((house, context) => {
     if (house.status === 'Completed') checkHandoverDate(house, context);
   });
+
+export const handoverSchema = z
+  .object({ startDate: dateSchema.nullable(), handoverDate: dateSchema })
+  .superRefine(checkHandoverDate);

@@ -53,6 +53,11 @@ export function updateHouse(deps, id, fields) {
   });
 }
 
+/** Resolves to the initial values of handoverSchema. */
+export async function getHandoverDefaults(deps, id) {
+  return { startDate: (await getHouse(deps, id)).startDate, handoverDate: getToday(deps) };
+}
+
 /** Sets the status to Completed, which makes the construction record read-only. */
 export function completeHouse(deps, { houseId, handoverDate = getToday(deps) }) {
   return updateHouse(deps, houseId, { status: 'Completed', handoverDate });

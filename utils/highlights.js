@@ -54,3 +54,16 @@ export function createSnippetBuilder(words) {
   // A compatibility character, such as ², matches only in its normalized form.
   return (text) => buildSegments(text) ?? buildSegments(normalizeSearchText(text));
 }
+
+/** Returns the segments of one line: the snippets of those texts and hiddenTexts that match, then the other texts. */
+export function buildExcerpt(words, texts = [], hiddenTexts = []) {
+  const buildSnippet = createSnippetBuilder(words);
+  const toLines = (values) => values.map((text) => (text ?? '').replace(/\s+/g, ' ').trim()).filter(Boolean);
+  const snippets = toLines([...texts, ...hiddenTexts])
+    .map(buildSnippet)
+    .filter(Boolean);
+  const otherLines = toLines(texts).filter((line) => !buildSnippet(line));
+  return [...snippets, ...otherLines.map((line) => splitAtMatches(line, null))].flatMap((segments, index) =>
+    index === 0 ? segments : [{ text: ' · ', isMatch: false }, ...segments],
+  );
+}

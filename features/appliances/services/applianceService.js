@@ -70,7 +70,7 @@ export async function createAppliance(deps, fields) {
 /** Lists appliances by name, each with warrantyEnd. Without houseId it lists those of every Completed house. */
 export function listAppliances(deps, { houseId, query = '' }) {
   return deps.database.getAll(sql`
-    SELECT appliances.id, houseId, appliances.name, brand, model, serial, purchaseDate, pricePaise,
+    SELECT appliances.id, houseId, appliances.name, brand, model, serial, purchaseDate, pricePaise, appliances.note,
       (SELECT "end" FROM warranties WHERE applianceId = appliances.id AND isMain) AS warrantyEnd,
       EXISTS (SELECT 1 FROM warranties WHERE applianceId = appliances.id AND NOT isMain AND "end" >= ${getToday(deps)})
         AS hasFurtherWarranty

@@ -1,14 +1,10 @@
 // Lists the saved estimates of route.params.houseId, or all of them.
-import ListRow from '../../../components/common/ListRow';
 import RecordList from '../../../components/common/RecordList';
 import { pickOption } from '../../../components/overlays/dialogs';
 import { ROUTES } from '../../../constants/routes';
 import usePagedQuery from '../../../hooks/usePagedQuery';
-import { findOption } from '../../../utils/collections';
-import { formatDate, toCalendarDate } from '../../../utils/dates';
 import useHouse from '../../houses/hooks/useHouse';
-import CalculatorIcon from '../components/CalculatorIcon';
-import { describeResult } from '../services/calculatorValues';
+import EstimateRow from '../components/EstimateRow';
 import { CALCULATORS } from '../services/definitions';
 import { listEstimates } from '../services/estimateService';
 import { NO_HOUSE_LABEL } from '../services/houseOptions';
@@ -24,14 +20,10 @@ export default function EstimateListScreen({ navigation, route }) {
   }
 
   function renderRow(estimate) {
-    const calculator = findOption(CALCULATORS, estimate.calculator);
     return (
-      <ListRow
-        leading={<CalculatorIcon calculator={calculator} />}
-        title={estimate.name}
-        subtitle={houseId ? calculator.label : (estimate.houseName ?? NO_HOUSE_LABEL)}
-        value={describeResult(calculator, estimate).headline.value}
-        detail={formatDate(toCalendarDate(new Date(estimate.createdAt)))}
+      <EstimateRow
+        estimate={estimate}
+        {...(!houseId && { subtitle: estimate.houseName ?? NO_HOUSE_LABEL })}
         onPress={() => navigation.navigate(ROUTES.estimate, { estimateId: estimate.id })}
       />
     );

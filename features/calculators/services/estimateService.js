@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { PAGE_SIZE } from '../../../constants/limits';
-import { buildPage, joinConditions } from '../../../services/database/queries';
+import { buildPage, buildSearchCondition, joinConditions } from '../../../services/database/queries';
 import { deleteRecord, getRecord, insertRecord, updateRecord } from '../../../services/database/records';
 import { runTransaction } from '../../../services/database/transactions';
 import { findOption } from '../../../utils/collections';
@@ -74,10 +74,10 @@ export function deleteEstimate(deps, id) {
 }
 
 /** Resolves to a page of estimates with houseName, newest first. Without houseId it lists those of all houses and none. */
-export async function listEstimates(deps, { houseId, cursor, limit = PAGE_SIZE } = {}) {
+export async function listEstimates(deps, { houseId, query, cursor, limit = PAGE_SIZE } = {}) {
   const rows = await deps.database.getAll(sql`
     SELECT *, (SELECT name FROM houses WHERE houses.id = houseId) AS houseName FROM calcSnapshots
-    WHERE ${joinConditions([houseId && sql`houseId = ${houseId}`, cursor && sql`id < ${cursor}`])}
+    WHERE ${joinConditions([houseId && sql`houseId = ${houseId}`, query && buildSearchCondition(query), cursor && sql`id < ${cursor}`])}
     ORDER BY id DESC LIMIT ${limit}`);
   return buildPage(rows.map(parseEstimateRow), limit, (row) => row.id);
 }

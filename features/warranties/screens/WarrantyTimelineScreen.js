@@ -15,12 +15,11 @@ import useToday from '../../../hooks/useToday';
 import { findOption } from '../../../utils/collections';
 import { formatDateHeading } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';
-import { buildSearchText, splitSearchWords } from '../../../utils/text';
 import { listHouses } from '../../houses/services/houseService';
 import TimelineHeading, { timelineStyles } from '../components/TimelineHeading';
 import WarrantyRow from '../components/WarrantyRow';
 import { EXPIRING_SOON_DAY_COUNT, WARRANTY_STATUSES } from '../constants';
-import { getWarrantyRoute, listWarranties } from '../services/warrantyQueries';
+import { filterWarranties, getWarrantyRoute, listWarranties } from '../services/warrantyQueries';
 
 const STATUS_OPTIONS = [{ key: null, label: 'All' }, ...WARRANTY_STATUSES];
 const RECENT_EXPIRED_COUNT = 2;
@@ -35,14 +34,10 @@ const NO_MATCHES = { icon: 'search-outline', title: 'No warranty matches', messa
 
 /** Returns `{ rows, hiddenCount }`. Without a status or a query, older expired rows are hidden to keep today in view. */
 function selectRows(warranties, filter) {
-  const words = splitSearchWords(filter.query ?? '');
-  const rows = warranties.filter(
-    (warranty) =>
-      (filter.status ?? warranty.status) === warranty.status &&
-      words.every((word) => buildSearchText(warranty.item).includes(word)),
-  );
+  const query = (filter.query ?? '').trim();
+  const rows = filterWarranties(warranties, query).filter(({ status }) => (filter.status ?? status) === status);
   const expiredCount = rows.filter((warranty) => warranty.status === 'Expired').length;
-  const hiddenCount = filter.status || words.length > 0 ? 0 : Math.max(0, expiredCount - RECENT_EXPIRED_COUNT);
+  const hiddenCount = filter.status || query ? 0 : Math.max(0, expiredCount - RECENT_EXPIRED_COUNT);
   return { rows: rows.slice(hiddenCount), hiddenCount };
 }
 

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { ROUTES } from '../../../constants/routes';
 import { joinConditions } from '../../../services/database/queries';
 import { formatDaySpan, getToday } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
+import { buildSearchText, joinDetails, splitSearchWords } from '../../../utils/text';
 import { NO_LIMIT, buildHomeSource } from '../../houses/services/homeScope';
 import { EXPIRING_SOON_DAY_COUNT } from '../constants';
 
@@ -35,11 +35,11 @@ export async function listWarranties(deps, filter) {
   const warranties = await deps.database.getJson(sql`
     SELECT json_group_array(json_object(
       'id', id, 'houseId', houseId, 'houseName', houseName, 'applianceId', applianceId, 'applianceName', applianceName,
-      'isMain', isMain, 'coveredPart', item, 'start', start, 'end', "end",
+      'isMain', isMain, 'coveredPart', item, 'start', start, 'end', "end", 'note', note,
       'remainingDayCount', CAST(julianday("end") - julianday(${getToday(deps)}) AS INTEGER)))
     FROM (
       SELECT warranties.id, warranties.houseId, houses.name AS houseName, applianceId,
-        appliances.name AS applianceName, isMain, item, coalesce(start, purchaseDate) AS start, "end"
+        appliances.name AS applianceName, isMain, item, coalesce(start, purchaseDate) AS start, "end", warranties.note
       FROM ${buildHomeSource('warranties', houseId)} LEFT JOIN appliances ON appliances.id = applianceId
       WHERE ${joinConditions([
         applianceId && sql`applianceId = ${applianceId}`,
@@ -54,6 +54,12 @@ export async function listWarranties(deps, filter) {
       status: getWarrantyStatus(warranty.remainingDayCount),
     }),
   );
+}
+
+/** Returns the rows of listWarranties whose item or note has every word of query; the word `warranty` matches all. */
+export function filterWarranties(warranties, query) {
+  const words = splitSearchWords(query).filter((word) => word !== 'warranty');
+  return warranties.filter(({ item, note }) => words.every((word) => buildSearchText(item, note).includes(word)));
 }
 
 /** Lists the warranties that have not expired, as upcoming items of the kind `Warranty`. */

@@ -2,4 +2,5 @@
 
 export const SEARCH_ROUTES = {
   search: 'Search', // houseId?
+  searchMatches: 'SearchMatches', // recordType, query, houseId?
 };

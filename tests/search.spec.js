@@ -40,11 +40,11 @@ test('a search from a dashboard covers its house, and widens to all houses', asy
 
 test('Show all scrolls to a match beyond the first page', async ({ app, page }) => {
   const { id: houseId } = await app.callService('createHouse', { name: 'Plot 27' });
+  await app.pressButton('Search everything');
   for (let index = 0; index < 55; index += 1) {
     const note = index === 0 ? 'Oldest parapet' : 'Parapet';
     await app.callService('createExpense', { houseId, category: 'Cement', amountPaise: 100, note });
   }
-  await app.pressButton('Search everything');
   await app.fillInput(SEARCH_LABEL, 'parapet');
   await expect(app.getButton(/Parapet/)).toHaveCount(3);
   await app.pressButton('Show all: Expenses');

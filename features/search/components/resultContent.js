@@ -10,8 +10,8 @@ import EstimateRow from '../../calculators/components/EstimateRow';
 import { CALCULATORS } from '../../calculators/services/definitions';
 import { toContactOption } from '../../contacts/services/contactOptions';
 import { EXPENSE_CATEGORIES } from '../../expenses/constants';
-import { getCategory, describeSubject } from '../../maintenance/services/subjects';
 import { describeAmc } from '../../maintenance/services/amcService';
+import { describeSubject, getCategory } from '../../maintenance/services/subjects';
 import { formatStockChange, formatStockQuantity } from '../../materials/services/materialText';
 import { describeCategories } from '../../payments/services/paymentText';
 import { getStageLabel } from '../../photos/services/photoText';
@@ -35,7 +35,7 @@ function describeContact(contact) {
 
 function describeService(row, vendorName) {
   const { icon, label } = getCategory(row.category);
-  return { icon, texts: [vendorName, row.note], hiddenTexts: [row.applianceName && label] };
+  return { icon, texts: [vendorName, row.note], hiddenTexts: describeSubject(row) === label ? [] : [label] };
 }
 
 const CONTENT_BUILDERS = {

@@ -57,6 +57,12 @@ it('finds an expense, a contract and a purchase by an amount in any notation', a
   expect(await listValues('Rs. 11,800 roof', 'amountPaise')).toEqual([1_180_000]);
 });
 
+it('joins a currency to the number after it, or else to the number before it', async () => {
+  const { id } = await addExpense({ note: 'Bill 7', amountPaise: 50_000 });
+  expect(await listValues('bill 7 Rs 500', 'id')).toEqual([id]);
+  expect(await listValues('500 rupees bill 7', 'id')).toEqual([id]);
+});
+
 it('matches the words of an amount as text too, and lists a record that has both once', async () => {
   await addExpense({ note: 'First part of 1.5 lakh', date: '2027-01-03' });
   await addExpense({ note: 'Paid 1.5 lakh', amountPaise: 15_000_000, date: '2027-01-02' });

@@ -17,7 +17,12 @@ function joinAmountWords(words) {
   if (words.length < 2) return words;
   for (let wordCount = Math.min(MAX_AMOUNT_WORD_COUNT, words.length); wordCount > 1; wordCount -= 1) {
     const amountPaise = parseSearchAmount(words.slice(0, wordCount).join(' '));
-    if (amountPaise > 0) return [formatRupees(amountPaise), ...joinAmountWords(words.slice(wordCount))];
+    // In `bill 7 rs 500`, the currency belongs to the number after it.
+    const isNextPrefix =
+      wordCount < words.length && parseSearchAmount(`${words[wordCount - 1]} ${words[wordCount]}`) > 0;
+    if (amountPaise > 0 && !isNextPrefix) {
+      return [formatRupees(amountPaise), ...joinAmountWords(words.slice(wordCount))];
+    }
   }
   return [words[0], ...joinAmountWords(words.slice(1))];
 }

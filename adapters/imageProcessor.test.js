@@ -1,6 +1,9 @@
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import createImageProcessorAdapter from './imageProcessor';
 
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn(async () => true) } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -13,7 +16,10 @@ function mockContext(width, height) {
   return { context, image };
 }
 
-const renderJpeg = () => createImageProcessorAdapter().renderJpeg('file:///input.heic', { maxEdgePx: 2560 });
+beforeEach(() => jest.clearAllMocks());
+
+const renderJpeg = (options) =>
+  createImageProcessorAdapter().renderJpeg('file:///input.heic', { maxEdgePx: 2560, ...options });
 
 it.each([
   [4000, 3000, [[{ width: 2560 }]]],
@@ -32,4 +38,26 @@ it('releases the context when decoding fails', async () => {
   context.renderAsync.mockRejectedValueOnce(new Error('decode failure'));
   await expect(renderJpeg()).rejects.toThrow('decode failure');
   expect(context.release).toHaveBeenCalledTimes(1);
+});
+
+it('downsamples an oversized image while Android decodes it, and clears the disk cache', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const decodedImage = { release: jest.fn() };
+  Image.loadAsync.mockResolvedValueOnce(decodedImage);
+  mockContext(2560, 1920);
+  expect(await renderJpeg({ isOversized: true })).toEqual({ uri: 'file:///output.jpg' });
+  expect(Image.loadAsync).toHaveBeenCalledWith({ uri: 'file:///input.heic' }, { maxWidth: 2560, maxHeight: 2560 });
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith(decodedImage);
+  expect(decodedImage.release).toHaveBeenCalledTimes(1);
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['android', false],
+  ['ios', true],
+])('passes the URI to the manipulator on %s if isOversized is %s', async (platform, isOversized) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  mockContext(4000, 3000);
+  await renderJpeg({ isOversized });
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith('file:///input.heic');
 });

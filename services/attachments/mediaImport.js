@@ -33,19 +33,19 @@ async function renderJpegTo(deps, sourceUri, targetUri, options) {
 
 /**
  * Stores source as an upright JPEG without metadata, with a thumbnail. The file at source.uri is left in place.
- * @param source `{ uri, capturedDate, maxEdgePx, rotationDegrees }`; only uri is required.
+ * @param source `{ uri, capturedDate, isOversized, maxEdgePx, rotationDegrees }`; only uri is required.
  * @param commit Receives the columns of the attachments row and commits it. If it rejects, the files are removed.
  * @returns The result of commit.
  */
 export function importImage(deps, source, commit) {
-  const { uri, capturedDate, maxEdgePx = IMAGE_MAX_EDGE_PX, rotationDegrees = 0 } = source;
+  const { uri, capturedDate, isOversized, maxEdgePx = IMAGE_MAX_EDGE_PX, rotationDegrees = 0 } = source;
   const id = createId();
   const columns = { id, mimeType: 'image/jpeg', path: `${id}.jpg`, thumbnailPath: `${id}-thumbnail.jpg` };
   const imageUri = getMediaUri(deps, columns.path);
   const thumbnailUri = getMediaUri(deps, columns.thumbnailPath);
 
   return runWithCleanup(deps, [imageUri, thumbnailUri], async () => {
-    const { width, height } = await renderJpegTo(deps, uri, imageUri, { maxEdgePx, rotationDegrees });
+    const { width, height } = await renderJpegTo(deps, uri, imageUri, { maxEdgePx, rotationDegrees, isOversized });
     await renderJpegTo(deps, imageUri, thumbnailUri, { maxEdgePx: THUMBNAIL_MAX_EDGE_PX });
     return commit({
       ...columns,

@@ -6,6 +6,10 @@ import { getMediaUri } from './attachments/mediaFiles';
 import { createId } from './database/records';
 
 const EXPORT_DIRECTORY = 'exports';
+// Where the Expo modules write. ImagePicker is absent, because a draft may still recover a photo from it.
+const MODULE_DIRECTORIES = [PICKED_FILE_DIRECTORY, 'ImageManipulator', 'Print', 'Audio', 'ExpoAudio'];
+
+const clearedDirectoriesByFiles = new WeakMap();
 
 /** Returns an unused URI whose last segment is fileName. */
 export function createExportUri(deps, fileName) {
@@ -23,11 +27,19 @@ export async function shareAttachment(deps, { path, mimeType }, title) {
   await deps.sharing.shareFile(exportUri, { mimeType });
 }
 
-export function deleteExportFiles(deps) {
-  return deps.files.remove(joinUri(deps.files.cacheDirectoryUri, EXPORT_DIRECTORY));
+/** Android mounts the app again when it recreates the activity, while this process's files may still be in use. */
+async function deleteOncePerProcess({ files }, directoryName) {
+  const clearedDirectories = clearedDirectoriesByFiles.get(files) ?? new Set();
+  if (clearedDirectories.has(directoryName)) return;
+  clearedDirectoriesByFiles.set(files, clearedDirectories.add(directoryName));
+  await files.remove(joinUri(files.cacheDirectoryUri, directoryName));
 }
 
-/** Deletes the file picker's copies, which remain if the process ends during an import. */
+export function deleteExportFiles(deps) {
+  return deleteOncePerProcess(deps, EXPORT_DIRECTORY);
+}
+
+/** Deletes the picked, rendered, printed and recorded files that remain if the process ends during an import. */
 export function deletePickedFiles(deps) {
-  return deps.files.remove(joinUri(deps.files.cacheDirectoryUri, PICKED_FILE_DIRECTORY));
+  return Promise.all(MODULE_DIRECTORIES.map((directoryName) => deleteOncePerProcess(deps, directoryName)));
 }

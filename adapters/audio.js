@@ -85,7 +85,9 @@ export default function createAudioAdapter() {
         },
         async stop() {
           try {
-            const { hasError, error } = await stopRecorder();
+            const { hasError, error, mediaServicesDidReset } = await stopRecorder();
+            // iOS reports a reset without hasError, although it never finishes the file.
+            if (mediaServicesDidReset) throw new Error(`Media services were reset while recording to ${uri}`);
             if (hasError) throw new Error(`Recording to ${uri} failed: ${error}`);
             return { uri, extension: 'm4a', mimeType: 'audio/mp4' };
           } finally {

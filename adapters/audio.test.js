@@ -75,3 +75,31 @@ it('seeks once the file is loaded, and does not play after stop', async () => {
   expect(player.play).not.toHaveBeenCalled();
   expect(player.release).toHaveBeenCalledTimes(1);
 });
+
+it('rejects a recording that a reset of the iOS media services has ended', async () => {
+  const { recorder, recording } = await startTestRecording();
+  recorder.emit({ isFinished: true, hasError: false, url: null, mediaServicesDidReset: true });
+  await expect(recording.stop()).rejects.toThrow('Media services were reset');
+});
+
+it('releases the recorder and the screen if the microphone cannot be prepared', async () => {
+  jest.clearAllMocks();
+  const recorder = createNativeObject(['prepareToRecordAsync', 'release']);
+  recorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('Failed to configure audio session'));
+  AudioModule.AudioRecorder.mockImplementationOnce(() => recorder);
+  await expect(audio.startRecording({ maxDurationSec: 300 })).rejects.toThrow('audio session');
+  expect(recorder.release).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+it('reports the progress, the end and an error of playback', async () => {
+  const player = createNativeObject(['play']);
+  createAudioPlayer.mockReturnValueOnce(player);
+  const listeners = { onProgress: jest.fn(), onEnd: jest.fn(), onError: jest.fn() };
+  await audio.startPlayback(URI, { startSec: 0, ...listeners });
+  [{ playing: true, currentTime: 2 }, { didJustFinish: true }, { error: 'Source error' }].forEach(player.emit);
+  expect(player.play).toHaveBeenCalledTimes(1);
+  expect(listeners.onProgress.mock.calls).toEqual([[2]]);
+  expect(listeners.onEnd).toHaveBeenCalledTimes(1);
+  expect(listeners.onError).toHaveBeenCalledWith(new Error('Source error'));
+});

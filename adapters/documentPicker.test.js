@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { createDeviceFiles } from '../tests/support/deviceFiles';
 import { writeCacheFile } from '../tests/support/testDeps';
@@ -7,13 +8,15 @@ import createDocumentPickerAdapter from './documentPicker';
 jest.mock('expo-file-system', () => require('../tests/support/expoFileSystemMock'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-async function pickDocument(platform, content, size) {
+async function pickDocument(platform, content, size, files = createDeviceFiles()) {
   jest.replaceProperty(Platform, 'OS', platform);
-  const files = createDeviceFiles();
-  const uri = await writeCacheFile({ files }, content);
+  const fileUri = await writeCacheFile({ files }, content);
+  const uri = platform === 'android' ? fileUri.replace('file://', 'content://provider') : fileUri;
   getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: 'deed.pdf', size }] });
   const [document] = await createDocumentPickerAdapter(files).pickDocuments();
-  return { fileName: document.fileName, isCopy: document.uri !== uri, byteCount: await files.getSize(document.uri) };
+  const reader = await files.openReader(document.uri);
+  await reader.close();
+  return { fileName: document.fileName, isCopy: document.uri !== uri, byteCount: reader.byteCount };
 }
 
 it.each([
@@ -31,9 +34,22 @@ it.each([
   await expect(pickDocument('android', content, size)).rejects.toMatchObject({
     userMessage: expect.stringMatching('could not be read'),
   });
+  expect(new Directory(Paths.cache, 'DocumentPicker').list()).toHaveLength(0);
 });
 
 it('returns no document on cancel', async () => {
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await createDocumentPickerAdapter(createDeviceFiles()).pickDocuments()).toEqual([]);
+});
+
+it('refuses a file that exceeds the free space', async () => {
+  const files = { ...createDeviceFiles(), getFreeByteCount: async () => 2 };
+  await expect(pickDocument('android', 'abc', 3, files)).rejects.toMatchObject({
+    userMessage: expect.stringMatching('space'),
+  });
+});
+
+it('rejects with the error of a failed picker', async () => {
+  getDocumentAsync.mockRejectedValueOnce(new Error('Failed to read the selected document'));
+  await expect(createDocumentPickerAdapter(createDeviceFiles()).pickDocuments()).rejects.toThrow('Failed to read');
 });

@@ -1,14 +1,25 @@
 // expo-file-system on Node's file system, with the failures that the native module has.
 const fs = require('node:fs');
+const path = require('node:path');
 const { fileURLToPath } = require('node:url');
+
+// The package's own URI handling, which it does not export.
+const { PathUtilities } = require(path.join(require.resolve('expo-file-system/package.json'), '../src/pathUtilities'));
+
+// `content://provider/<path>` stands for the file at that path.
+const CONTENT_PREFIX = 'content://provider';
 
 class FileSystemEntry {
   constructor(...segments) {
-    this.uri = segments.map((segment) => (segment.uri ?? segment).replace(/\/$/, '')).join('/');
+    this.uri = PathUtilities.join(...segments).replace(/\/?$/, this instanceof Directory ? '/' : '');
+  }
+
+  get name() {
+    return PathUtilities.basename(this.uri);
   }
 
   get filePath() {
-    return fileURLToPath(this.uri);
+    return fileURLToPath(this.uri.replace(CONTENT_PREFIX, 'file://'));
   }
 
   get exists() {
@@ -33,7 +44,7 @@ class Directory extends FileSystemEntry {
 
 class File extends FileSystemEntry {
   get parentDirectory() {
-    return new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
+    return new Directory(PathUtilities.dirname(this.uri));
   }
 
   get size() {
@@ -60,9 +71,10 @@ class File extends FileSystemEntry {
     return fs.readFileSync(this.filePath, 'base64');
   }
 
-  copy(target) {
-    const targetFile = target instanceof Directory ? new File(target, this.uri.split('/').at(-1)) : target;
-    return fs.promises.copyFile(this.filePath, targetFile.filePath, fs.constants.COPYFILE_EXCL);
+  async copy(target) {
+    const targetFile = target instanceof Directory ? new File(target, this.name) : target;
+    if (targetFile.exists) throw new Error('Destination already exists');
+    await fs.promises.copyFile(this.filePath, targetFile.filePath);
   }
 
   async move(target) {
@@ -72,8 +84,9 @@ class File extends FileSystemEntry {
   }
 
   // As on iOS, opening a missing file throws in every mode.
+  // A handle on a `content://` URI is unreliable, so it throws too.
   open(mode) {
-    const descriptor = fs.openSync(this.filePath, mode === 'r' ? 'r' : 'r+');
+    const descriptor = fs.openSync(fileURLToPath(this.uri), mode === 'r' ? 'r' : 'r+');
     return {
       size: this.size,
       offset: 0,

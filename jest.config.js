@@ -1,5 +1,5 @@
-// `logic` runs services and pure functions under Node, `adapters` runs under the Expo preset, and `shared` reads the
-// public fixtures outside the repository.
+// `logic` runs services and pure functions under Node, `adapters` runs the adapters and tests/native under the Expo
+// preset, and `shared` reads the public fixtures outside the repository.
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ES_MODULE_PACKAGES = 'uuid|@noble|@zip.js|sql-template-tag';
@@ -28,13 +28,13 @@ module.exports = {
       ...nodeConfig,
       displayName: 'logic',
       testMatch: ['<rootDir>/**/*.test.js'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/adapters/', '<rootDir>/tests/shared/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/adapters/', '<rootDir>/tests/(native|shared)/'],
     },
     {
       ...baseConfig,
       displayName: 'adapters',
       preset: 'jest-expo',
-      testMatch: ['<rootDir>/adapters/**/*.test.js'],
+      testMatch: ['<rootDir>/adapters/**/*.test.js', '<rootDir>/tests/native/*.test.js'],
       transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
       ),

@@ -13,6 +13,7 @@ import createFilesAdapter from './adapters/files';
 import createHapticsAdapter from './adapters/haptics';
 import createImagePickerAdapter from './adapters/imagePicker';
 import createImageProcessorAdapter from './adapters/imageProcessor';
+import createKeepAwakeAdapter from './adapters/keepAwake';
 import createLinksAdapter from './adapters/links';
 import createNotificationsAdapter from './adapters/notifications';
 import createPdfViewAdapter from './adapters/pdfView';
@@ -36,6 +37,7 @@ const adapters = {
   haptics: createHapticsAdapter(),
   imagePicker: createImagePickerAdapter(),
   imageProcessor: createImageProcessorAdapter(),
+  keepAwake: createKeepAwakeAdapter(),
   links: createLinksAdapter(),
   preferences: createPreferencesAdapter(),
   sharing: createSharingAdapter(),

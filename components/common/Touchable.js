@@ -3,12 +3,13 @@ import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { OPACITY } from '../../constants/theme';
 import { reportError } from '../../contexts/overlays';
+import { isTransitionStarting } from '../../contexts/screenTransition';
 
 export default function Touchable({ onPress, isDisabled, style, ...props }) {
   const isPending = useRef(false);
 
   async function handlePress() {
-    if (isPending.current) return;
+    if (isPending.current || isTransitionStarting()) return;
     isPending.current = true;
     try {
       await onPress();

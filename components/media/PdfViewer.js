@@ -1,6 +1,5 @@
 // A full-screen overlay that shows a PDF attachment, with scroll, zoom, page number and share.
-import { useEffect } from 'react';
-import { ActivityIndicator, Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useDeps } from '../../contexts/DepsContext';
 import { shareAttachment } from '../../services/exportFiles';
@@ -26,10 +25,6 @@ export default function PdfViewer({ title, subtitle, actions = [], passwordHint,
   const deps = useDeps();
   const viewer = usePdfViewer(options);
   const { phase } = viewer;
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   return (
     <ViewerFrame

@@ -1,6 +1,7 @@
 // The full-screen navy frame of the image and PDF viewers.
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import useBackButton from '../../hooks/useBackButton';
@@ -11,6 +12,10 @@ import IconButton from '../common/IconButton';
 /** @param props.actions A list of `{ icon, label, onPress }`; falsy entries are skipped. */
 export default function ViewerFrame({ title, subtitle, actions, onDismiss, children }) {
   useBackButton(onDismiss);
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <SafeAreaView role="dialog" aria-modal aria-label={title} style={styles.viewer}>
       <StatusBar style="light" />

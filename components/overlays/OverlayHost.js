@@ -17,13 +17,25 @@ export default function OverlayHost({ children }) {
 
   useEffect(() => errorEmitter.subscribe((error) => showErrorDialog(deps, error)), [deps]);
 
+  // The screen timeout sends the app to the background, which suspends the task.
+  const hasTask = task !== null;
+  useEffect(() => {
+    deps.keepAwake.setEnabled(hasTask).catch((error) => console.warn('keepAwake.setEnabled failed', error));
+  }, [deps.keepAwake, hasTask]);
+
   return (
     <View style={styles.fill}>
       <InertView isInert={overlays.length > 0 || task !== null}>{children}</InertView>
       {task && overlays.length === 0 && <LongTaskIndicator task={task} />}
       {overlays.map(({ id, Component, props, onClose }, index) => (
-        <View key={id} style={[StyleSheet.absoluteFill, index < overlays.length - 1 && styles.hidden]}>
-          <Component {...props} onClose={onClose} />
+        <View
+          key={id}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, index < overlays.length - 1 && styles.hidden]}
+        >
+          <InertView isInert={index < overlays.length - 1}>
+            <Component {...props} onClose={onClose} />
+          </InertView>
         </View>
       ))}
       <Toast />
@@ -33,5 +45,6 @@ export default function OverlayHost({ children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // With `display: none`, iOS would destroy the WebView of a covered PDF viewer.
+  hidden: { opacity: 0 },
 });

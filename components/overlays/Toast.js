@@ -2,7 +2,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS, RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useIsAppLocked } from '../../contexts/AppLockedContext';
 import { useOverlayStore } from '../../contexts/overlays';
 import AppText from '../common/AppText';
@@ -23,7 +23,7 @@ export default function Toast() {
 
   return (
     toast && (
-      <View role="status" style={[styles.toast, { marginBottom: insets.bottom }]}>
+      <View role="status" style={[styles.toast, { marginTop: insets.top }]}>
         <AppText tone="onNavy" align="center">
           {toast.message}
         </AppText>
@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
-    bottom: SIZES.header + SPACING.xxl,
+    // The keyboard would cover a toast at the bottom.
+    top: SPACING.xs,
     padding: SPACING.md,
     borderRadius: RADIUS.dialog,
     backgroundColor: COLORS.primary,

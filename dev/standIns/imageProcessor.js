@@ -24,6 +24,8 @@ export const imageProcessor = {
 
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
     const context = canvas.getContext('2d');
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
     context.translate(width / 2, height / 2);
     context.rotate((rotationDegrees * Math.PI) / 180);
     context.drawImage(image, -scaledWidth / 2, -scaledHeight / 2, scaledWidth, scaledHeight);

@@ -13,7 +13,7 @@ import { screenPrivacy } from './screenPrivacy';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { sqlite } from './sqlite';
-import { appState, backButton, clock, haptics, links, splashScreen } from './system';
+import { appState, backButton, clock, haptics, keepAwake, links, splashScreen } from './system';
 
 export const adapters = {
   appState,
@@ -24,6 +24,7 @@ export const adapters = {
   haptics,
   imagePicker,
   imageProcessor,
+  keepAwake,
   links,
   preferences: createPreferencesAdapter(),
   sharing,

@@ -48,4 +48,6 @@ export const haptics = {
   signalError: async () => logDeviceEvent('haptic', 'error'),
 };
 
+export const keepAwake = { setEnabled: async (isKeptAwake) => useDeviceStore.setState({ isKeptAwake }) };
+
 export const splashScreen = { hide: () => performance.mark('splashScreenHidden') };

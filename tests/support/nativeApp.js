@@ -35,6 +35,7 @@ export async function createNativeInstallation(dataDirectory) {
     biometrics: { isEnrolled: async () => true },
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
     imagePicker: { pickImages: waitForever, recoverImages: async () => [] },
+    keepAwake: { setEnabled: async () => undefined },
     pdfView: { readPageHtml: waitForever },
     preferences: { readPreferences: async () => ({}), writePreferences: async () => undefined },
     screenPrivacy: { setEnabled: async () => undefined },

@@ -1,5 +1,6 @@
 // Shows route.params.photoId full screen, and swipes through the photos of route.params.filter or of the house.
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import QueryStatus from '../../../components/common/QueryStatus';
@@ -26,6 +27,8 @@ export default function PhotoViewerScreen({ navigation, route }) {
   const { house, houseName, isCompleted } = useHouse(houseId);
   const query = useLiveQuery(getPhotoPosition, route.params.photoId, { ...filter, houseId });
   const showPhoto = (photoId) => navigation.setParams({ photoId });
+  // The iOS back swipe would take a pan that starts near the left edge.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   if (query.error) {
     return (

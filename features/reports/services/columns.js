@@ -1,4 +1,4 @@
-// The columns of a report. A column is `{ type, key, label, isSummed }`, where key names a member of each row.
+// The columns of a report. A column is `{ type, key, label, asOfText, isSummed }`, where key names a row member.
 
 function createColumnBuilder(type, defaults) {
   return (key, label, options) => ({ type, key, label, ...defaults, ...options });

@@ -18,8 +18,9 @@ function createReportUri(deps, { title, subject, scope }, extension, partLabel) 
 function formatReportCsv({ columns, rows, totals }) {
   const toCells = (row) =>
     columns.map(({ key, type }) => (type === 'money' && row[key] ? row[key] / PAISE_PER_RUPEE : row[key]));
+  const headerCells = columns.map(({ label, asOfText }) => (asOfText ? `${label} ${asOfText}` : label));
   const totalCells = ['Total', ...toCells(totals).slice(1)];
-  return formatCsv([columns.map((column) => column.label), ...rows.map(toCells), totalCells]);
+  return formatCsv([headerCells, ...rows.map(toCells), totalCells]);
 }
 
 /** Resolves to `{ uri, mimeType }`. */

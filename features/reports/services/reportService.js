@@ -2,7 +2,7 @@
 //
 // A definition takes deps and a scope, and resolves to:
 // - columns and rows;
-// - figures, a list of `{ label, value }`, and notes, a list of sentences, which only the PDF shows;
+// - figures, a list of `{ label, asOfText, value }`, and notes, a list of sentences, which only the PDF shows;
 // - emptyText, the start of the sentence that says that the scope has no records;
 // - optionally title, subject, chart, isLandscape, isEmpty, emptyAdvice, and totals that are not the sum of their column.
 // Falsy entries of columns, figures and notes are skipped.

@@ -9,7 +9,7 @@ import { getCategoryBreakdown } from '../../../budget/services/categoryBudgetSer
 import { EXPENSE_CATEGORIES } from '../../../expenses/constants';
 import { listOwedByCategory } from '../../../payments/services/dueQueries';
 import { buildLabelColumn, buildMoneyColumn } from '../columns';
-import { buildExpenseCondition, formatAsOfLabel } from '../reportScope';
+import { buildExpenseCondition } from '../reportScope';
 
 async function listCategoryRows(deps, scope) {
   const { categories } = await getCategoryBreakdown(deps, scope.houseId);
@@ -47,7 +47,7 @@ function buildRemainderRow(categoryRows, totals) {
 }
 
 export async function buildBudgetReport(deps, scope) {
-  const { house, hasRange } = scope;
+  const { house, hasRange, asOfText } = scope;
   const categoryRows = await listCategoryRows(deps, scope);
   const summary = summarizeBudget(house, sumBy(categoryRows, 'spentPaise'), sumBy(categoryRows, 'owedPaise'));
   const { spentPaise, owedPaise, costPerSqftPaise, percentUsed } = summary;
@@ -61,21 +61,21 @@ export async function buildBudgetReport(deps, scope) {
       buildLabelColumn('label', 'Category'),
       buildMoneyColumn('plannedPaise', 'Planned'),
       hasRange && buildMoneyColumn('periodPaise', 'Spent in period'),
-      buildMoneyColumn('spentPaise', formatAsOfLabel(scope, 'Spent')),
-      buildMoneyColumn('owedPaise', formatAsOfLabel(scope, 'Still owed')),
-      buildMoneyColumn('leftPaise', formatAsOfLabel(scope, 'Left after dues')),
-      hasArea && buildMoneyColumn('costPerSqftPaise', formatAsOfLabel(scope, 'Cost per sq ft'), { isSummed: false }),
+      buildMoneyColumn('spentPaise', 'Spent', { asOfText }),
+      buildMoneyColumn('owedPaise', 'Still owed', { asOfText }),
+      buildMoneyColumn('leftPaise', 'Left after dues', { asOfText }),
+      hasArea && buildMoneyColumn('costPerSqftPaise', 'Cost per sq ft', { asOfText, isSummed: false }),
     ],
     rows: remainderRow ? [...categoryRows, remainderRow] : categoryRows,
     totals,
-    chart: categoryRows.length > 0 && { title: formatAsOfLabel(scope, 'Spending by category'), bars: categoryRows },
+    chart: categoryRows.length > 0 && { title: 'Spending by category', asOfText, bars: categoryRows },
     figures: [
       hasRange && { label: 'Spent in period', value: formatRupees(sumBy(categoryRows, 'periodPaise')) },
-      { label: formatAsOfLabel(scope, 'Spent'), value: formatRupees(spentPaise) },
+      { label: 'Spent', asOfText, value: formatRupees(spentPaise) },
       plannedPaise && { label: house.budgetPaise ? 'Budget' : 'Planned', value: formatRupees(plannedPaise) },
-      { label: formatAsOfLabel(scope, 'Still owed'), value: formatRupees(owedPaise) },
-      plannedPaise && { label: formatAsOfLabel(scope, 'Left after dues'), value: formatRupees(totals.leftPaise) },
-      hasArea && { label: formatAsOfLabel(scope, 'Cost per sq ft'), value: formatCostPerSqft(costPerSqftPaise) },
+      { label: 'Still owed', asOfText, value: formatRupees(owedPaise) },
+      plannedPaise && { label: 'Left after dues', asOfText, value: formatRupees(totals.leftPaise) },
+      hasArea && { label: 'Cost per sq ft', asOfText, value: formatCostPerSqft(costPerSqftPaise) },
     ],
     notes: [
       percentUsed !== null && `${percentUsed}% of the budget is spent so far.`,

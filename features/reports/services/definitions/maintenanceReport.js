@@ -7,7 +7,6 @@ import { listMaintenanceEntries, listUpcomingServices } from '../../../maintenan
 import { getCategory } from '../../../maintenance/services/subjects';
 import { sortByKey } from '../../../payments/services/allocation';
 import { buildDateColumn, buildLabelColumn, buildMoneyColumn, buildStatusColumn, buildTextColumn } from '../columns';
-import { formatAsOfLabel } from '../reportScope';
 
 function getNextServiceStatus({ id, nextServiceDate }, openIds, today) {
   if (!nextServiceDate) return null;
@@ -59,7 +58,7 @@ export async function buildMaintenanceReport(deps, scope) {
       buildTextColumn('vendorName', 'Vendor'),
       buildTextColumn('note', 'Note'),
       buildDateColumn('nextDate', 'Next date'),
-      buildStatusColumn('status', formatAsOfLabel(scope, 'Status')),
+      buildStatusColumn('status', 'Status', { asOfText: scope.asOfText }),
       buildMoneyColumn('costPaise', 'Cost'),
     ],
     rows,

@@ -7,7 +7,7 @@ import { sortByKey } from '../../../payments/services/allocation';
 import { describeInstallment, describePayment } from '../../../payments/services/paymentText';
 import { listSchedules } from '../../../payments/services/scheduleQueries';
 import { buildDateColumn, buildMoneyColumn, buildStatusColumn, buildTextColumn } from '../columns';
-import { formatAsOfLabel, isDateInScope } from '../reportScope';
+import { isDateInScope } from '../reportScope';
 
 /** @param fields.dates The dates of which any one puts the row in a date range. */
 function buildRow(
@@ -65,7 +65,7 @@ function listScheduleRows(schedule) {
 }
 
 export async function buildPaymentReport(deps, scope) {
-  const { houseId, hasRange, today } = scope;
+  const { houseId, hasRange, asOfText } = scope;
   const schedules = await listSchedules(deps, { houseId });
   const allRows = sortByKey(schedules, (schedule) => normalizeSearchText(schedule.vendorName)).flatMap(
     listScheduleRows,
@@ -88,8 +88,8 @@ export async function buildPaymentReport(deps, scope) {
       buildStatusColumn('status', 'Status'),
       buildDateColumn('paidDate', 'Paid date'),
       buildMoneyColumn('amountPaise', 'Amount', { isSummed: false }),
-      buildMoneyColumn('paidPaise', formatAsOfLabel(scope, 'Paid')),
-      buildMoneyColumn('owedPaise', formatAsOfLabel(scope, 'Still owed')),
+      buildMoneyColumn('paidPaise', 'Paid', { asOfText }),
+      buildMoneyColumn('owedPaise', 'Still owed', { asOfText }),
     ],
     rows,
     isLandscape: true,
@@ -99,8 +99,7 @@ export async function buildPaymentReport(deps, scope) {
       buildFigure('Overdue', sumBy(overdueRows, 'owedPaise')),
     ],
     notes: [
-      hasRange &&
-        `Lists what was bought, due or paid in the period. Status and amounts are as of ${formatDate(today)}.`,
+      hasRange && `Lists what was bought, due or paid in the period. Status and amounts are ${asOfText}.`,
       hasRange && `Still owed over all dates: ${formatRupees(sumBy(allRows, 'owedPaise'))}.`,
       'Bills paid on the spot are in the Expenses report.',
       rows.some(isReduced) &&

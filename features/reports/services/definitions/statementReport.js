@@ -1,6 +1,5 @@
 // The dated statement of one vendor. It may go to that vendor, so the owner's notes on bills stay out of it.
 import { sumBy } from '../../../../utils/collections';
-import { formatDate } from '../../../../utils/dates';
 import { formatRupees } from '../../../../utils/money';
 import { describeEntry } from '../../../payments/services/statementText';
 import { getVendorStatement } from '../../../payments/services/vendorQueries';
@@ -29,7 +28,7 @@ function toRow(entry) {
 }
 
 export async function buildStatementReport(deps, scope) {
-  const { hasRange, startDate, today } = scope;
+  const { hasRange, startDate, asOfText } = scope;
   const { contact, summary, entries } = await getVendorStatement(deps, scope);
   const rows = entries.filter((entry) => isDateInScope(scope, entry.date)).map(toRow);
   const openingPaise = entries.findLast((entry) => entry.date < startDate)?.balancePaise ?? 0;
@@ -50,7 +49,7 @@ export async function buildStatementReport(deps, scope) {
     totals: { balancePaise: closingPaise },
     figures: hasRange ? periodFigures : listAccountFigures(scope, [summary]),
     notes: [
-      hasRange && `Pending as of ${formatDate(today)}: ${formatRupees(summary.owedPaise)}.`,
+      hasRange && `Pending ${asOfText}: ${formatRupees(summary.owedPaise)}.`,
       summary.upcomingPaise > 0 && `${formatRupees(summary.upcomingPaise)} of what is pending is for work to come.`,
       [openingRow, ...rows].some((row) => row.balancePaise < 0) && 'A negative balance is an advance with the vendor.',
     ],

@@ -39,7 +39,7 @@ function toDiaryCells({ date, weather, workers, workDone, visitors, issues }) {
 
 function describePayments(totals) {
   if (totals.length === 1) return totals[0].label;
-  return totals.map(({ label, paidPaise }) => `${label} ${formatRupees(paidPaise)}`).join('; ');
+  return totals.map(({ label, paidPaise }) => `${label} ${formatRupees(paidPaise)}`).join('\n');
 }
 
 async function listPaymentDays(deps, scope) {

@@ -5,14 +5,11 @@ import { formatRupees } from '../../../../utils/money';
 import { toContactOption } from '../../../contacts/services/contactOptions';
 import { listVendorSummaries } from '../../../payments/services/vendorQueries';
 import { buildLabelColumn, buildMoneyColumn, buildTextColumn } from '../columns';
-import { buildExpenseCondition, formatAsOfLabel } from '../reportScope';
+import { buildExpenseCondition } from '../reportScope';
 
 /** Returns the figures of summaries, which are rows of listVendorSummaries. */
-export function listAccountFigures(scope, summaries) {
-  const buildFigure = (key, label) => ({
-    label: formatAsOfLabel(scope, label),
-    value: formatRupees(sumBy(summaries, key)),
-  });
+export function listAccountFigures({ asOfText }, summaries) {
+  const buildFigure = (key, label) => ({ label, asOfText, value: formatRupees(sumBy(summaries, key)) });
   return [
     buildFigure('agreedPaise', 'Agreed'),
     buildFigure('paidPaise', 'Paid'),
@@ -22,7 +19,7 @@ export function listAccountFigures(scope, summaries) {
 }
 
 export async function buildVendorReport(deps, scope) {
-  const { hasRange } = scope;
+  const { hasRange, asOfText } = scope;
   const periodTotals = await deps.database.getAll(sql`
     SELECT contactId, sum(amountPaise) AS paidPaise FROM expenses
     WHERE ${buildExpenseCondition(scope)} GROUP BY contactId`);
@@ -39,10 +36,10 @@ export async function buildVendorReport(deps, scope) {
       buildTextColumn('name', 'Vendor'),
       buildLabelColumn('kindLabel', 'Trade'),
       hasRange && buildMoneyColumn('periodPaise', 'Paid in period'),
-      buildMoneyColumn('agreedPaise', formatAsOfLabel(scope, 'Agreed')),
-      buildMoneyColumn('paidPaise', formatAsOfLabel(scope, 'Paid')),
-      buildMoneyColumn('owedPaise', formatAsOfLabel(scope, 'Pending')),
-      sumBy(rows, 'excessPaise') > 0 && buildMoneyColumn('excessPaise', formatAsOfLabel(scope, 'Advance with vendor')),
+      buildMoneyColumn('agreedPaise', 'Agreed', { asOfText }),
+      buildMoneyColumn('paidPaise', 'Paid', { asOfText }),
+      buildMoneyColumn('owedPaise', 'Pending', { asOfText }),
+      sumBy(rows, 'excessPaise') > 0 && buildMoneyColumn('excessPaise', 'Advance with vendor', { asOfText }),
     ],
     rows,
     figures: [

@@ -3,7 +3,7 @@ import { html } from '../../../../utils/html';
 import { formatRupees } from '../../../../utils/money';
 
 /** @param chart.bars A list of `{ label, plannedPaise, spentPaise, owedPaise }`; plannedPaise may be null. */
-export function renderChart({ title, bars }) {
+export function renderChart({ title, asOfText, bars }) {
   const maxPaise = Math.max(
     1,
     ...bars.flatMap((bar) => [bar.plannedPaise ?? 0, Math.max(0, bar.spentPaise) + bar.owedPaise]),
@@ -22,7 +22,7 @@ export function renderChart({ title, bars }) {
 
   return html`<section class="chart">
     <div class="spread">
-      <h2>${title}</h2>
+      <h2>${title} ${asOfText}</h2>
       <p class="legend">
         <i class="spent"></i>Spent<i class="owed"></i>Still owed
         ${bars.some((bar) => bar.plannedPaise) && html`<i class="planned"></i>Planned`}

@@ -1,4 +1,5 @@
 // The one PDF template of all reports.
+import { COLORS } from '../../../../constants/theme';
 import { formatDateBounds } from '../../../../utils/dateRanges';
 import { formatDate } from '../../../../utils/dates';
 import { buildHtmlDocument, html } from '../../../../utils/html';
@@ -7,10 +8,28 @@ import { renderChart } from './chartHtml';
 import { REPORT_STYLE } from './reportStyle';
 import { renderTable } from './tableHtml';
 
+/** Returns the style that puts text and the page number on each page, in a renderer that has page margin boxes. */
+function renderFooterStyle(text) {
+  const escapedText = [...text].map((character) => `\\${character.codePointAt(0).toString(16)}`).join('');
+  return html`<style>
+    @page {
+      font: 7.5pt sans-serif;
+      color: ${COLORS.textMuted};
+      @bottom-left {
+        content: '${escapedText}';
+      }
+      @bottom-right {
+        content: 'Page ' counter(page) ' of ' counter(pages);
+        white-space: nowrap;
+      }
+    }
+  </style>`;
+}
+
 function renderDefinitions(className, entries) {
-  const renderEntry = ({ label, value }) =>
+  const renderEntry = ({ label, asOfText, value }) =>
     html`<div>
-      <dt>${label}</dt>
+      <dt>${label}<small>${asOfText}</small></dt>
       <dd>${value}</dd>
     </div>`;
   return html`<dl class="${className}">${entries.filter(Boolean).map(renderEntry)}</dl>`;
@@ -27,15 +46,17 @@ function renderPartNotice({ label, detail }) {
  */
 export function buildReportHtml(report, part, thumbnails) {
   const { title, subject, scope, figures, notes, chart } = report;
+  const periodText = scope.hasRange ? formatDateBounds(scope) : 'All dates';
+  const documentTitle = joinDetails(title, subject, scope.house.name, periodText, part.label);
   const facts = [
     { label: 'House', value: joinDetails(scope.house.name, scope.house.city) },
     subject && { label: 'Vendor', value: subject },
-    { label: 'Period', value: scope.hasRange ? formatDateBounds(scope) : 'All dates' },
+    { label: 'Period', value: periodText },
     { label: 'Prepared on', value: formatDate(scope.today) },
   ];
   return buildHtmlDocument({
-    title: joinDetails(title, subject, scope.house.name, part.label),
-    head: REPORT_STYLE,
+    title: documentTitle,
+    head: [REPORT_STYLE, renderFooterStyle(documentTitle)],
     body: [
       html`<header class="spread">
         <h1>${title}</h1>
@@ -43,7 +64,7 @@ export function buildReportHtml(report, part, thumbnails) {
       </header>`,
       renderDefinitions('facts', facts),
       renderDefinitions('figures', figures),
-      html`<p class="notes">${['Amounts are in Indian rupees (₹).', ...notes].join(' ')}</p>`,
+      html`<p class="notes">${['From the owner’s records, in Indian rupees (₹).', ...notes].join(' ')}</p>`,
       part.label && renderPartNotice(part),
       renderTable(report, part, thumbnails),
       chart && renderChart(chart),

@@ -1,20 +1,8 @@
-// The style sheet of a report's PDF. A renderer without page margin boxes omits the footer.
+// The style sheet of a report's PDF.
 import { COLORS } from '../../../../constants/theme';
 import { html } from '../../../../utils/html';
 
 export const REPORT_STYLE = html`<style>
-  @page {
-    @bottom-left {
-      content: 'Prepared with Plinthbook from the owner’s records';
-      font: 7.5pt sans-serif;
-      color: ${COLORS.textMuted};
-    }
-    @bottom-right {
-      content: 'Page ' counter(page) ' of ' counter(pages);
-      font: 7.5pt sans-serif;
-      color: ${COLORS.textMuted};
-    }
-  }
   * {
     margin: 0;
     box-sizing: border-box;
@@ -41,6 +29,12 @@ export const REPORT_STYLE = html`<style>
   .legend {
     font-size: 7.5pt;
     color: ${COLORS.textSecondary};
+  }
+  small {
+    display: block;
+    font-size: 7pt;
+    font-weight: normal;
+    white-space: nowrap;
   }
   .muted {
     color: ${COLORS.textMuted};
@@ -111,7 +105,7 @@ export const REPORT_STYLE = html`<style>
   }
   th,
   td {
-    padding: 3pt 5pt;
+    padding: 2.25pt 5pt;
     text-align: left;
     vertical-align: baseline;
   }

@@ -8,7 +8,7 @@ import { getPhotoTitle } from '../../../photos/services/photoText';
 
 // Longer text goes below its row at full width, because in a narrow cell it could be taller than a page.
 const MAX_CELL_CHARACTER_COUNT = 400;
-const MAX_CELL_LINE_COUNT = 12;
+const MAX_CELL_LINE_COUNT = 20;
 
 const VALUE_FORMATTERS = {
   date: formatDate,
@@ -77,7 +77,7 @@ export function renderTable({ columns, totals }, { rows, openingTotals, closingT
   return html`<table>
     <thead>
       <tr>
-        ${columns.map(({ type, label }) => html`<th class="${type}">${label}</th>`)}
+        ${columns.map(({ type, label, asOfText }) => html`<th class="${type}">${label}<small>${asOfText}</small></th>`)}
       </tr>
     </thead>
     ${openingTotals && renderTotals(columns, 'Brought forward', openingTotals)}

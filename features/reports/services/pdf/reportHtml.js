@@ -5,7 +5,7 @@ import { formatDate } from '../../../../utils/dates';
 import { buildHtmlDocument, html } from '../../../../utils/html';
 import { joinDetails } from '../../../../utils/text';
 import { renderChart } from './chartHtml';
-import { REPORT_STYLE } from './reportStyle';
+import { FONT_FAMILIES, REPORT_STYLE } from './reportStyle';
 import { renderTable } from './tableHtml';
 
 /** Returns the style that puts text and the page number on each page, in a renderer that has page margin boxes. */
@@ -13,13 +13,14 @@ function renderFooterStyle(text) {
   const escapedText = [...text].map((character) => `\\${character.codePointAt(0).toString(16)}`).join('');
   return html`<style>
     @page {
-      font: 7.5pt sans-serif;
+      font: 7.5pt ${FONT_FAMILIES};
       color: ${COLORS.textMuted};
       @bottom-left {
         content: '${escapedText}';
       }
       @bottom-right {
         content: 'Page ' counter(page) ' of ' counter(pages);
+        padding-left: 12pt;
         white-space: nowrap;
       }
     }

@@ -2,13 +2,16 @@
 import { COLORS } from '../../../../constants/theme';
 import { html } from '../../../../utils/html';
 
+// For some Tamil text, the system fallback in Chromium on Linux picks a font that lacks its glyphs.
+export const FONT_FAMILIES = 'sans-serif, Noto Sans Tamil, Noto Sans Devanagari';
+
 export const REPORT_STYLE = html`<style>
   * {
     margin: 0;
     box-sizing: border-box;
   }
   body {
-    font: 8.5pt/1.4 sans-serif;
+    font: 8.5pt/1.4 ${FONT_FAMILIES};
     font-variant-numeric: tabular-nums;
     color: ${COLORS.text};
   }

@@ -47,9 +47,9 @@ export async function buildExpenseReport(deps, scope) {
   const tuples = await deps.database.getJson(sql`
     SELECT json_group_array(json_array(date, category, vendorName, note, mode, gstRate, gstPaise, amountPaise, isSplit))
     FROM (
-      SELECT date, category, (SELECT name FROM contacts WHERE id = contactId) AS vendorName, note, mode, gstRate,
-        gstPaise, amountPaise, id <> groupId AS isSplit
-      FROM expenses WHERE ${buildExpenseCondition(scope)} ORDER BY date, groupId, category)`);
+      SELECT date, category, vendorName, note, mode, gstRate, gstPaise, amountPaise, id <> groupId AS isSplit
+      FROM expenses LEFT JOIN (SELECT id AS contactId, name AS vendorName FROM contacts) USING (contactId)
+      WHERE ${buildExpenseCondition(scope)} ORDER BY date, groupId, category)`);
   const rows = tuples.map(toRow);
   return {
     columns: COLUMNS,

@@ -20,11 +20,11 @@ export function unescapeFormula(text) {
 
 /**
  * Returns the text of a CSV file, with a byte-order mark and CRLF line ends.
- * @param rows Arrays of strings and numbers; null and undefined are empty cells. Pass an amount as a number, because a
- *   string that starts with a minus sign is escaped.
+ * @param rows An iterable of arrays of strings and numbers; null and undefined are empty cells. Pass an amount as a
+ *   number, because a string that starts with a minus sign is escaped.
  */
 export function formatCsv(rows) {
-  const lines = rows.map((row) => row.map(formatCell).join(','));
+  const lines = Array.from(rows, (row) => row.map(formatCell).join(','));
   return `${Papa.BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`;
 }
 

@@ -15,18 +15,19 @@ function createReportUri(deps, { title, subject, scope }, extension, partLabel) 
   return createExportUri(deps, buildFileName(baseName, extension));
 }
 
-function formatReportCsv({ columns, rows, totals }) {
+/** A generator, so that the cells of all rows are never in memory together. */
+function* generateCsvRows({ columns, rows, totals }) {
   const toCells = (row) =>
     columns.map(({ key, type }) => (type === 'money' && row[key] ? row[key] / PAISE_PER_RUPEE : row[key]));
-  const headerCells = columns.map(({ label, asOfText }) => (asOfText ? `${label} ${asOfText}` : label));
-  const totalCells = ['Total', ...toCells(totals).slice(1)];
-  return formatCsv([headerCells, ...rows.map(toCells), totalCells]);
+  yield columns.map(({ label, asOfText }) => (asOfText ? `${label} ${asOfText}` : label));
+  for (const row of rows) yield toCells(row);
+  yield ['Total', ...toCells(totals).slice(1)];
 }
 
 /** Resolves to `{ uri, mimeType }`. */
 export async function writeReportCsv(deps, report) {
   const uri = createReportUri(deps, report, 'csv');
-  await deps.files.writeBytes(uri, new TextEncoder().encode(formatReportCsv(report)));
+  await deps.files.writeBytes(uri, new TextEncoder().encode(formatCsv(generateCsvRows(report))));
   return { uri, mimeType: 'text/csv' };
 }
 

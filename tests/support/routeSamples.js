@@ -57,6 +57,7 @@ async function loadConstructionParams(getRow, getId) {
     ExpenseImportResult: [{ importId: await getId('expenseImports') }],
     BackupRestored: [{ manifest: BACKUP_MANIFEST, counts: BACKUP_COUNTS }],
     Passcode: [{ action: 'enableLock' }],
+    SearchMatches: [{ recordType: 'Expense', query: 'cement' }],
     DiaryEntry: [{ entryId: entry.id }],
     DiaryForm: [{}, { date: entry.date }],
     WageSheet: [{ contactId: crew.contactId }],

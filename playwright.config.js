@@ -22,6 +22,7 @@ module.exports = {
   },
   projects: [
     { name: 'app', testIgnore: 'tests/shared/**' },
+    { name: 'screenshots', testDir: 'scripts' },
     { name: 'shared', testDir: 'tests/shared' },
   ],
   webServer: {

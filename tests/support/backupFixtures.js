@@ -4,49 +4,19 @@ import fs from 'node:fs';
 import os from 'node:os';
 import { fileURLToPath } from 'node:url';
 import JSZip from 'jszip';
-import sql, { raw } from 'sql-template-tag';
 import { generateDemoData } from '../../dev/demoData';
+import { reduceToSample } from '../../dev/demoData/sample';
 import { createNodeAdapters } from '../../dev/node/createNodeDeps';
-import { listBackupTables } from '../../features/backup/services/backupTables';
 import { exportBackup } from '../../features/backup/services/exportBackup';
 import { DEVICE_TABLES } from '../../services/database/schema';
-import { runTransaction } from '../../services/database/transactions';
 import { joinUri } from '../../utils/paths';
 import { interceptAdapters } from './callInterceptor';
 import { createTemporaryDirectory, createTestDeps, dumpTables, listStoredFiles } from './testDeps';
-
-const SAMPLE_ROW_COUNT = 1;
 
 // Each kind of installation is generated once per test file, and then copied.
 const templateRoot = fs.mkdtempSync(`${os.tmpdir()}/plinthbook-templates-`);
 
 afterAll(() => fs.rmSync(templateRoot, { recursive: true }));
-
-/** Returns the statement that deletes the rows of table that are neither among its first ones nor referred to. */
-function buildSampleDeletion({ name, keyNames }, foreignKeys) {
-  const conditions = foreignKeys
-    .filter((key) => key.parent === name)
-    .map(({ child, from, to }) => `("${to}" IN (SELECT "${from}" FROM "${child}")) IS NOT TRUE`);
-  conditions.push(
-    `(${keyNames}) NOT IN (SELECT ${keyNames} FROM "${name}" ORDER BY ${keyNames} LIMIT ${SAMPLE_ROW_COUNT})`,
-  );
-  return raw(`DELETE FROM "${name}" WHERE ${conditions.join(' AND ')}`);
-}
-
-/** Reduces every table to a few rows, for tests that restore hundreds of times. */
-async function reduceToSample(deps) {
-  const tables = await listBackupTables(deps);
-  const foreignKeys = await deps.database.getAll(sql`
-    SELECT name AS child, "table" AS parent, "from", "to" FROM sqlite_schema, pragma_foreign_key_list(name)`);
-  await runTransaction(deps, async ({ database }) => {
-    let deletedRowCount;
-    do {
-      deletedRowCount = 0;
-      for (const table of tables)
-        deletedRowCount += (await database.run(buildSampleDeletion(table, foreignKeys))).changes;
-    } while (deletedRowCount > 0);
-  });
-}
 
 /** Resolves to `{ tables, files }`: all rows except the device's, and a hash of every stored file by its path. */
 export async function readContent(deps) {

@@ -10,8 +10,8 @@ export default function DocumentFormScreen({ route }) {
   return (
     <HouseRecordForm record={documentRecord} noun="document" deletionMessage={DELETION_MESSAGE}>
       {route.params.isImported && <Notice tone="success" message="The PDF is added. Check its title and type." />}
-      <TextField name="title" label="Title" placeholder="Sale deed, Plot 27" />
       <ChoiceField name="type" label="Type" options={DOCUMENT_TYPES} />
+      <TextField name="title" label="Title" placeholder="Sale deed, Plot 27" />
     </HouseRecordForm>
   );
 }

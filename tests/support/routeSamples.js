@@ -34,7 +34,7 @@ async function loadConstructionParams(getRow, getId) {
   const estimateId = await getId('calcSnapshots');
   const { id: scheduleId, contactId } = contract;
   return {
-    HouseForm: [{}, { houseId: undefined }],
+    HouseForm: [{ houseId: undefined }, {}],
     ExpenseForm: [{}, { expenseId: await getId('expenses') }],
     FundReceiptForm: [{}, { recordId: await getId('fundReceipts') }],
     ContactDetail: [{ contactId }],
@@ -104,7 +104,7 @@ async function loadHouseParams(queryRows, houseId, loadParams) {
 
 /**
  * Resolves to listRouteSamples(routeName), which returns one or more `{ name, params }` for the root navigator's
- * `navigate`. A form has a sample for a new and for a saved record. An unlisted route gets `{ houseId }`.
+ * `navigate`. The last sample of a form opens a saved record. An unlisted route gets `{ houseId }`.
  * @param queryRows Takes SQL text and resolves to its rows.
  * @param demoIds The result of generateDemoData.
  */

@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { MAX_PDF_BYTES } from '../../../constants/limits';
 import { commitDraft } from '../../../services/drafts';
 import { PdfReadError } from '../../../services/pdf/pdfSession';
 import {
@@ -12,7 +15,7 @@ import { createFakePdfSession, importFakePdf, writeFakePdf } from '../../../test
 import { createHouse } from '../../houses/services/houseService';
 import { getDocumentSummary, searchDocuments } from './documentQueries';
 import { deleteDocument, describeFileName, importDocument, updateDocument } from './documentService';
-import { assertBelowPageLimit, createScannedDocument, printScan } from './scanService';
+import { assertBelowPageLimit, createScannedDocument, printScan, scanSchema } from './scanService';
 import { extractPendingDocuments } from './textExtraction';
 
 let deps;
@@ -71,6 +74,19 @@ it('refuses a file that is not a PDF or has over 2,000 pages, and stores nothing
   expect((await searchDocuments(deps, {})).rows).toMatchObject([{ pageCount: 2000 }]);
 });
 
+it('refuses a PDF of one byte over 100 MB without reading or copying it', async () => {
+  const uri = await writeCacheFile(deps, '%PDF-1.7');
+  fs.truncateSync(fileURLToPath(uri), MAX_PDF_BYTES + 1);
+  const reader = await deps.files.openReader(uri);
+  jest.spyOn(deps.files, 'openReader').mockResolvedValueOnce(reader);
+  const fileSpies = ['readBytes', 'readBase64', 'copy'].map((methodName) => jest.spyOn(deps.files, methodName));
+  const spies = [...fileSpies, jest.spyOn(reader, 'read'), session.openDocument];
+  await expect(importDocument(deps, session, { houseId, uri, fileName: 'a.pdf' })).rejects.toMatchObject({
+    userMessage: expect.stringContaining('at most 100 MB'),
+  });
+  expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});
+
 describe('a scan', () => {
   let scan;
   const setPrintedPageCount = (pageCount) => {
@@ -110,6 +126,14 @@ describe('a scan', () => {
 
   it('takes a 50th page and no 51st', () => {
     expect(() => assertBelowPageLimit(Array(49))).not.toThrow();
-    expect(() => assertBelowPageLimit(Array(50))).toThrow('must be below 50');
+    expect(() => assertBelowPageLimit(Array(50))).toThrow(
+      expect.objectContaining({ userMessage: expect.stringContaining('at most 50 pages') }),
+    );
+  });
+
+  it('is valid with 50 pages and not with 51', () => {
+    const parsePages = (pageCount) => scanSchema.shape.pages.safeParse(Array(pageCount).fill(scan.pages[0]));
+    expect(parsePages(50).success).toBe(true);
+    expect(parsePages(51).error.issues).toMatchObject([{ message: 'A scan can have at most 50 pages.' }]);
   });
 });

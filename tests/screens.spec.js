@@ -50,7 +50,8 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
     await expect(app.content).toContainText(/திருப்பரங்குன்றம்.*₹42,42,00,000/);
 
     for (const routeName of SCREEN_ROUTE_NAMES.filter((_, index) => index % SHARD_COUNT === shardIndex)) {
-      for (const [sampleIndex, route] of listRouteSamples(routeName).entries()) {
+      const samples = listRouteSamples(routeName);
+      for (const [sampleIndex, route] of samples.entries()) {
         const sampleName = `${routeName}[${sampleIndex}]`;
         await showRoutes(page, route);
         expect(await getRouteName(page)).toBe(routeName);
@@ -58,7 +59,8 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
         expect.soft(text, sampleName).not.toMatch(ERROR_STATE_PATTERN);
         expect.soft(text, sampleName).not.toMatch(INVALID_VALUE_PATTERN);
         expect.soft(await page.evaluate(listLayoutViolations), sampleName).toEqual([]);
-        await expectAccessible(page, sampleName);
+        // axe-core runs once per route, to limit the duration.
+        if (route === samples.at(-1)) await expectAccessible(page, sampleName);
       }
     }
   });

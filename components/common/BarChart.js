@@ -1,12 +1,17 @@
 // Vertical bars. When they do not fit, the chart scrolls sideways and starts at the last bar.
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import AppText from './AppText';
 
+const MIN_COLUMN_WIDTH = SIZES.touchTarget + SPACING.xxs;
+
 /** @param props.bars A list of `{ key, label, value, valueLabel, description, isHighlighted }`. */
 export default function BarChart({ label, bars }) {
   const scrollRef = useRef(null);
+  const [chartWidth, setChartWidth] = useState(MIN_COLUMN_WIDTH);
+  // Only whole columns are visible, because a clipped valueLabel reads as another amount.
+  const columnWidth = chartWidth / Math.floor(chartWidth / MIN_COLUMN_WIDTH);
   const maxValue = Math.max(0, ...bars.map((bar) => bar.value)) || 1;
   return (
     <ScrollView
@@ -17,12 +22,20 @@ export default function BarChart({ label, bars }) {
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
+      snapToInterval={columnWidth}
+      onLayout={({ nativeEvent }) => setChartWidth(Math.max(MIN_COLUMN_WIDTH, nativeEvent.layout.width))}
       onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
     >
       {bars.map((bar) => {
         const textProps = bar.isHighlighted ? { variant: 'tag' } : { variant: 'caption', tone: 'muted' };
         return (
-          <View key={bar.key} accessible role="img" aria-label={bar.description} style={styles.column}>
+          <View
+            key={bar.key}
+            accessible
+            role="img"
+            aria-label={bar.description}
+            style={[styles.column, { minWidth: columnWidth }]}
+          >
             <AppText {...textProps} align="center">
               {bar.valueLabel}
             </AppText>
@@ -45,7 +58,7 @@ export default function BarChart({ label, bars }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'flex-end' },
-  column: { flexGrow: 1, minWidth: SIZES.touchTarget + SPACING.xxs },
+  column: { flexGrow: 1 },
   bar: {
     alignSelf: 'center',
     width: SPACING.xxl,

@@ -1,12 +1,14 @@
 // One row of a list: icon, title and subtitle at the left; value and detail at the right.
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconBox from './IconBox';
 import Touchable from './Touchable';
 
 /**
+ * @param props.icon Is omitted on a narrow screen if the row has a value.
  * @param props.leading An element that replaces the icon.
  * @param props.titleLineCount The maximum number of lines of the title; 0 for no limit.
  * @param props.titleAccessory An element after the title, such as a Badge. subtitleAccessory precedes the subtitle.
@@ -32,6 +34,7 @@ export default function ListRow({
   actions,
   ...touchableProps
 }) {
+  const isIconHidden = useIsNarrow() && Boolean(value);
   const Container = touchableProps.onPress ? Touchable : View;
   return (
     <View style={styles.row}>
@@ -39,7 +42,7 @@ export default function ListRow({
         {...(touchableProps.onPress && touchableProps)}
         style={[styles.content, actions && styles.beforeActions]}
       >
-        {leading ?? (icon && <IconBox name={icon} />)}
+        {leading ?? (icon && !isIconHidden && <IconBox name={icon} />)}
         <View style={styles.text}>
           <View style={styles.titleRow}>
             <AppText variant="strong" tone={titleTone} numberOfLines={titleLineCount} style={styles.title}>

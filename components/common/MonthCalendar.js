@@ -64,7 +64,7 @@ export default function MonthCalendar({ selectedDate, descriptionsByDate = {}, o
   }
 
   return (
-    <View>
+    <View style={styles.container}>
       <Row isSpread>
         {renderMonthButton(-1, 'chevron-back', 'Previous month')}
         <AppText variant="heading" aria-live="polite">
@@ -87,6 +87,8 @@ export default function MonthCalendar({ selectedDate, descriptionsByDate = {}, o
 }
 
 const styles = StyleSheet.create({
+  // Seven touch targets fit a 320 px screen only by extending into the parent's padding.
+  container: { marginHorizontal: -SPACING.md },
   // The height of six weeks keeps the month buttons in place from month to month.
   calendar: { minHeight: 6 * SIZES.touchTarget + SPACING.xl, paddingLeft: 0, paddingRight: 0 },
   weekdays: { flexDirection: 'row', paddingBottom: SPACING.xs },

@@ -22,7 +22,7 @@ export default function ScreenHeader({ title, subtitle, kind = 'detail', actions
   return (
     <View style={[styles.header, { paddingTop: insets.top, minHeight: SIZES.header + insets.top }]}>
       {!isRoot && <IconButton {...BACK_BUTTONS[kind]} onPress={() => navigation.goBack()} />}
-      <View style={[styles.titles, isRoot && styles.rootTitles]}>
+      <View style={[styles.titles, isRoot && styles.rootTitles, !actions.some(Boolean) && styles.titlesWithoutActions]}>
         <AppText role="heading" aria-level={1} variant={isRoot ? 'title' : 'heading'} numberOfLines={1}>
           {title}
         </AppText>
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.header,
   },
   titles: { flex: 1 },
+  titlesWithoutActions: { paddingRight: SPACING.md },
   rootTitles: { paddingLeft: SPACING.md },
 });

@@ -12,7 +12,7 @@ export const inputStyles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  compact: { gap: SPACING.xxs, paddingHorizontal: SPACING.sm },
+  compact: { gap: SPACING.xxs, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   active: { borderColor: COLORS.accent },
   invalid: { borderColor: COLORS.danger },
 });

@@ -17,7 +17,7 @@ export default function MoreSection({ summary, isInUse = false, children }) {
         <AppText variant="strong" tone="accent">
           More
         </AppText>
-        <AppText variant="small" tone="muted" numberOfLines={1} isFlexible>
+        <AppText variant="small" tone="muted" numberOfLines={2} isFlexible>
           {summary}
         </AppText>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={SIZES.iconSmall} tone="accent" />

@@ -2,7 +2,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS, RADIUS, SPACING } from '../../constants/theme';
+import { COLORS, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useIsAppLocked } from '../../contexts/AppLockedContext';
 import { useOverlayStore } from '../../contexts/overlays';
 import AppText from '../common/AppText';
@@ -23,25 +23,33 @@ export default function Toast() {
 
   return (
     toast && (
-      <View role="status" style={[styles.toast, { marginTop: insets.top }]}>
-        <AppText tone="onNavy" align="center">
-          {toast.message}
-        </AppText>
+      <View role="status" style={[styles.container, { marginTop: insets.top }]}>
+        <View style={styles.toast}>
+          <AppText variant="label" tone="onNavy" align="center">
+            {toast.message}
+          </AppText>
+        </View>
       </View>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  container: {
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
-    // The keyboard would cover a toast at the bottom.
-    top: SPACING.xs,
-    padding: SPACING.md,
-    borderRadius: RADIUS.dialog,
-    backgroundColor: COLORS.primary,
+    // The keyboard would cover a toast at the bottom, and a toast on the header would hide Back.
+    top: SIZES.header - SPACING.xs,
+    alignItems: 'center',
     pointerEvents: 'none',
+  },
+  toast: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.dialog,
+    borderWidth: SIZES.border,
+    borderColor: COLORS.surface,
+    backgroundColor: COLORS.primary,
   },
 });

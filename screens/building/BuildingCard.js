@@ -1,4 +1,5 @@
 // A house on the Building tab, with its spending against its budget.
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/common/AppText';
 import Column from '../../components/common/Column';
 import Footnote from '../../components/common/Footnote';
@@ -40,8 +41,8 @@ export default function BuildingCard({ house, coverPath, budget, overdueCount, s
           </AppText>
           <AppText variant="title">{formatSummary(spentPaise)}</AppText>
         </Column>
-        <Column gap="xs">
-          <AppText variant="caption" tone="muted" align="right">
+        <Column gap="xs" style={styles.budget}>
+          <AppText variant="caption" tone="muted">
             Budget
           </AppText>
           <AppText tone="secondary">{percentUsed === null ? 'Not set' : formatSummary(house.budgetPaise)}</AppText>
@@ -63,3 +64,7 @@ export default function BuildingCard({ house, coverPath, budget, overdueCount, s
     </HouseCard>
   );
 }
+
+const styles = StyleSheet.create({
+  budget: { flexGrow: 1, alignItems: 'flex-end' },
+});

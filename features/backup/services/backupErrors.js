@@ -1,5 +1,7 @@
 // The reasons for which a file is refused as a backup.
+import { MAX_BACKUP_ENTRY_COUNT } from '../../../constants/limits';
 import { AppError } from '../../../utils/errors';
+import { formatNumber } from '../../../utils/numbers';
 
 const USER_MESSAGES = {
   notZip: 'This is not a backup file. Choose the .zip file whose name starts with “Plinthbook-backup”.',
@@ -14,7 +16,7 @@ const USER_MESSAGES = {
   unknownTable: 'This backup has a kind of record that Plinthbook does not know. Try the original file.',
   unknownColumn: 'A record in this backup has a detail that Plinthbook does not know. Try the original file.',
   unsafePath: 'This backup tries to put a file outside Plinthbook’s own folder, so it is not safe to restore.',
-  tooManyEntries: 'This zip file has more files than a backup can hold.',
+  tooManyEntries: `This zip file is too large. A backup can hold at most ${formatNumber(MAX_BACKUP_ENTRY_COUNT)} files.`,
 };
 
 export class InvalidBackupError extends AppError {

@@ -9,6 +9,7 @@ import {
   ZipWriter,
   configure,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { MAX_BACKUP_ENTRY_COUNT } from '../../../constants/limits';
 import { AppError } from '../../../utils/errors';
 import { InvalidBackupError } from './backupErrors';
 
@@ -90,6 +91,18 @@ function translateZipError(error) {
   return new InvalidBackupError(reason, `Reading the zip failed: ${error.message}`, error);
 }
 
+/** Parses only the first entry, for which zip.js reports the entry count that the zip declares. */
+async function assertEntryCountAllowed(reader) {
+  let entryCount = 0;
+  const entries = reader.getEntriesGenerator({ onprogress: (_, totalCount) => (entryCount = totalCount) });
+  await entries.next().catch((error) => Promise.reject(translateZipError(error)));
+  if (entryCount <= MAX_BACKUP_ENTRY_COUNT) return;
+  throw new InvalidBackupError(
+    'tooManyEntries',
+    `entryCount must be at most ${MAX_BACKUP_ENTRY_COUNT}, received ${entryCount}`,
+  );
+}
+
 /**
  * Opens the zip at uri and resolves to the result of callback(visitEntries).
  * visitEntries(visitEntry) awaits visitEntry for each file. An entry takes kilobytes, so callers retain few of them.
@@ -105,9 +118,10 @@ export async function readZipFile(deps, uri, callback) {
     if (String.fromCharCode(...(await readChunk(0, ZIP_SIGNATURE.length))) !== ZIP_SIGNATURE) {
       throw new InvalidBackupError('notZip', `${uri} has no zip signature`);
     }
+    const createReader = () => new ZipReader(new ChunkReader(input.byteCount, readChunk), READER_OPTIONS);
+    await assertEntryCountAllowed(createReader());
     return await callback(async function visitEntries(visitEntry) {
-      const reader = new ZipReader(new ChunkReader(input.byteCount, readChunk), READER_OPTIONS);
-      const entries = reader.getEntriesGenerator();
+      const entries = createReader().getEntriesGenerator();
       for (;;) {
         const { done, value: entry } = await entries.next().catch((error) => Promise.reject(translateZipError(error)));
         if (done) return;

@@ -24,9 +24,7 @@ export default function CategorySpending({ categoryTotals, onOpenBudget }) {
     >
       <Card isList>
         <Column gap="md" style={styles.bars}>
-          {categoryTotals.length === 0 && (
-            <AppText tone="secondary">Add an expense to see where the money goes.</AppText>
-          )}
+          {categoryTotals.length === 0 && <AppText tone="secondary">Expenses add up here by category.</AppText>}
           {categoryTotals.slice(0, TOP_CATEGORY_COUNT).map(({ category, spentPaise }) => (
             <Column key={category} gap="xs">
               <Row>

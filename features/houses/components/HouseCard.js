@@ -9,6 +9,7 @@ import Row from '../../../components/common/Row';
 import Touchable from '../../../components/common/Touchable';
 import MediaImage from '../../../components/media/MediaImage';
 import { COLORS, RADIUS, SIZES, SPACING } from '../../../constants/theme';
+import useIsNarrow from '../../../hooks/useIsNarrow';
 import { findOption } from '../../../utils/collections';
 import { HOUSE_STATUSES } from '../constants';
 import { describeHouse } from '../services/houseText';
@@ -16,6 +17,7 @@ import { describeHouse } from '../services/houseText';
 /** @param props.coverPath The thumbnail path of one of the house's photos. */
 export default function HouseCard({ house, coverPath, footer, onPress, children }) {
   const { label, tone } = findOption(HOUSE_STATUSES, house.status);
+  const isNarrow = useIsNarrow();
   const description = describeHouse(house);
   return (
     <Touchable onPress={onPress}>
@@ -40,7 +42,7 @@ export default function HouseCard({ house, coverPath, footer, onPress, children 
               )}
               <Badge label={label} tone={tone} style={styles.badge} />
             </Column>
-            <Icon name="chevron-forward" size={SIZES.iconSmall} tone="muted" />
+            {!isNarrow && <Icon name="chevron-forward" size={SIZES.iconSmall} tone="muted" />}
           </Row>
           {children}
         </Column>

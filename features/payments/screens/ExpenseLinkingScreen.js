@@ -89,7 +89,7 @@ export default function ExpenseLinkingScreen({ navigation, route }) {
         <Button variant="secondary" label="Not now" onPress={() => navigation.goBack()} />
         <Button
           variant="save"
-          label={`Link ${formatNumber(checkedBills.length)}`}
+          label={checkedBills.length === 0 ? 'Link' : `Link ${formatNumber(checkedBills.length)}`}
           isDisabled={checkedBills.length === 0}
           onPress={linkCheckedBills}
         />

@@ -63,6 +63,7 @@ test('Edit house completes through the confirmation, and says what reopening hid
   await app.pressButton('Save');
   await expect(app.getControl('group', 'Final cost')).toBeVisible();
   expect(await app.callService('getHouse', houseId)).toMatchObject({ city: 'Madurai', status: 'UnderConstruction' });
+  await app.setDate('Handover date', '5/1/2027');
   await app.pressButton('Mark Completed');
   await expect(app.getButton('Maintenance')).toBeVisible();
 
@@ -76,6 +77,8 @@ test('Edit house completes through the confirmation, and says what reopening hid
   await app.pressButton('Save');
   await app.pressButton('Reopen');
   await expect(app.getButton('Add expense')).toBeVisible();
+  await app.pressButton('Mark Completed');
+  await expect(app.getButton('Handover date: 5 Jan 2027')).toBeVisible();
 });
 
 test('Coming up offers dated and undated construction dues until they are paid', async ({ app }) => {

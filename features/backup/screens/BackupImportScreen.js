@@ -13,6 +13,7 @@ import { ROUTES } from '../../../constants/routes';
 import { useDeps } from '../../../contexts/DepsContext';
 import { runLongTask } from '../../../contexts/longTask';
 import useLiveQuery from '../../../hooks/useLiveQuery';
+import { getInitialTabsRoute } from '../../houses/services/initialTabsRoute';
 import CountTable from '../components/CountTable';
 import MissingFilesNotice from '../components/MissingFilesNotice';
 import { RESTORE_TASK, pickBackup } from '../components/restoreDialogs';
@@ -49,8 +50,9 @@ export default function BackupImportScreen({ navigation }) {
   async function startRestore() {
     if (hasRecords && !(await confirmReplacement())) return;
     const result = await runLongTask(RESTORE_TASK, (options) => restoreBackup(deps, { uri: backup.uri, ...options }));
+    const tabsRoute = await getInitialTabsRoute(deps);
     // Any mounted screen may name a record or a media file that is gone, so all of them are replaced.
-    navigation.reset({ index: 1, routes: [{ name: ROUTES.tabs }, { name: ROUTES.backupRestored, params: result }] });
+    navigation.reset({ index: 1, routes: [tabsRoute, { name: ROUTES.backupRestored, params: result }] });
   }
 
   if (!backup) {

@@ -29,21 +29,23 @@ export function getHouseDefaults(deps, status = 'UnderConstruction') {
   };
 }
 
-/** An empty area or budget is stored as 0. */
+/** An empty area or budget is stored as 0. A reopened house keeps handoverDate unless startDate moves past it. */
 function toColumns(house) {
+  const { startDate, handoverDate } = house;
   return {
     ...house,
     plotAreaSqft: house.plotAreaSqft ?? 0,
     builtUpSqft: house.builtUpSqft ?? 0,
     budgetPaise: house.budgetPaise ?? 0,
-    handoverDate: house.status === 'Completed' ? house.handoverDate : null,
+    handoverDate: startDate && handoverDate && handoverDate < startDate ? null : handoverDate,
   };
 }
 
 export async function createHouse(deps, fields) {
   const house = parseFields(houseSchema, fields, getHouseDefaults(deps, fields.status));
+  const handoverDate = house.status === 'Completed' ? house.handoverDate : null;
   const createdAt = deps.clock.getCurrentTime().toISOString();
-  return runTransaction(deps, (deps) => insertRecord(deps, 'houses', { ...toColumns(house), createdAt }));
+  return runTransaction(deps, (deps) => insertRecord(deps, 'houses', { ...toColumns(house), handoverDate, createdAt }));
 }
 
 export function updateHouse(deps, id, fields) {
@@ -53,14 +55,18 @@ export function updateHouse(deps, id, fields) {
   });
 }
 
-/** Resolves to the initial values of handoverSchema. */
+/** Resolves to the initial values of handoverSchema. A reopened house proposes its earlier handoverDate. */
 export async function getHandoverDefaults(deps, id) {
-  return { startDate: (await getHouse(deps, id)).startDate, handoverDate: getToday(deps) };
+  const { startDate, handoverDate } = await getHouse(deps, id);
+  return { startDate, handoverDate: handoverDate ?? getToday(deps) };
 }
 
 /** Sets the status to Completed, which makes the construction record read-only. */
-export function completeHouse(deps, { houseId, handoverDate = getToday(deps) }) {
-  return updateHouse(deps, houseId, { status: 'Completed', handoverDate });
+export function completeHouse(deps, { houseId, handoverDate }) {
+  return runTransaction(deps, async (deps) => {
+    const defaults = await getHandoverDefaults(deps, houseId);
+    return updateHouse(deps, houseId, { status: 'Completed', handoverDate: handoverDate ?? defaults.handoverDate });
+  });
 }
 
 /** Deletes the house with all of its records and their files. */
@@ -92,6 +98,11 @@ export async function getHouseFormValues(deps, id) {
 export function listHouses(deps, { isCompleted } = {}) {
   return deps.database.getAll(sql`
     SELECT * FROM houses WHERE coalesce((status = 'Completed') = ${isCompleted}, 1) ORDER BY id`);
+}
+
+/** Resolves to true if there is at least one house and every house is Completed. */
+export async function hasOnlyCompletedHouses(deps) {
+  return Boolean(await deps.database.getValue(sql`SELECT min(status = 'Completed') FROM houses`));
 }
 
 /** Counts the rows that name the house, in every table that has a houseId column. */

@@ -1,6 +1,16 @@
 import { generateDemoData } from '../../../dev/demoData';
 import { createTestDeps, dumpTables, listStoredFiles } from '../../../tests/support/testDeps';
-import { completeHouse, countHouseRecords, createHouse, deleteHouse, listHouses, updateHouse } from './houseService';
+import {
+  completeHouse,
+  countHouseRecords,
+  createHouse,
+  deleteHouse,
+  getHandoverDefaults,
+  hasOnlyCompletedHouses,
+  listHouses,
+  updateHouse,
+} from './houseService';
+import { describeHouse } from './houseText';
 
 let deps;
 
@@ -23,14 +33,30 @@ it('requires only a name, of at most 200 characters', async () => {
   });
 });
 
-it('rejects a handover before the start date, and clears the handover date on reopening', async () => {
+it('rejects a handover before the start date', async () => {
   const { id: houseId } = await createHouse(deps, { name: 'House', startDate: '2026-06-01' });
   await expect(completeHouse(deps, { houseId, handoverDate: '2026-05-31' })).rejects.toMatchObject({
     field: 'handoverDate',
   });
   await completeHouse(deps, { houseId, handoverDate: '2026-06-01' });
   expect(await listHouses(deps, { isCompleted: false })).toEqual([]);
-  expect(await updateHouse(deps, houseId, { status: 'UnderConstruction' })).toMatchObject({ handoverDate: null });
+});
+
+it('proposes the earlier handover date of a reopened house, unless the start date moves past it', async () => {
+  const { id: houseId } = await createHouse(deps, { name: 'House', status: 'Completed', handoverDate: '2026-06-01' });
+  expect(describeHouse(await updateHouse(deps, houseId, { status: 'UnderConstruction' }))).toBe('');
+  expect(await getHandoverDefaults(deps, houseId)).toMatchObject({ handoverDate: '2026-06-01' });
+  expect(await completeHouse(deps, { houseId })).toMatchObject({ handoverDate: '2026-06-01' });
+  const house = await updateHouse(deps, houseId, { status: 'UnderConstruction', startDate: '2026-06-02' });
+  expect(house.handoverDate).toBeNull();
+});
+
+it('reports whether every house is Completed', async () => {
+  expect(await hasOnlyCompletedHouses(deps)).toBe(false);
+  await createHouse(deps, { name: 'Home', status: 'Completed' });
+  expect(await hasOnlyCompletedHouses(deps)).toBe(true);
+  await createHouse(deps, { name: 'Site' });
+  expect(await hasOnlyCompletedHouses(deps)).toBe(false);
 });
 
 it('deletes every row and file of a house and none of another house', async () => {

@@ -3,8 +3,8 @@ import { formatDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 
-/** Returns the city with the handover date or, before handover, the built-up area. */
-export function describeHouse({ city, builtUpSqft, handoverDate }) {
+/** Returns the city with the handover date of a Completed house, or else with the built-up area. */
+export function describeHouse({ city, builtUpSqft, status, handoverDate }) {
   const areaText = builtUpSqft > 0 && `${formatNumber(builtUpSqft)} sq ft`;
-  return joinDetails(city, handoverDate ? `Completed ${formatDate(handoverDate)}` : areaText);
+  return joinDetails(city, status === 'Completed' && handoverDate ? `Completed ${formatDate(handoverDate)}` : areaText);
 }

@@ -38,7 +38,8 @@ export function describeReopening(house, countsByTable) {
     .map(([table, nouns]) => formatCount(countsByTable[table], ...nouns));
   const sentences = [
     'It moves back to the Building tab, where its construction record can be changed.',
-    house.handoverDate && `The handover date, ${formatDate(house.handoverDate)}, is cleared.`,
+    house.handoverDate &&
+      `The handover date, ${formatDate(house.handoverDate)}, is kept for when you complete it again.`,
     'No record is deleted.',
     hiddenRecords.length > 0 && 'These are hidden, and their reminders stop, until you mark it Completed again:',
   ];

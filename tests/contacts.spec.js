@@ -50,3 +50,10 @@ test('warns of an unusable and of a repeated number, then merges and archives', 
   await app.pressButton('Archive');
   await expect(app.content).toContainText('ArchivedCement shop₹82,000 owed');
 });
+
+test('shares the statement of a contact as a PDF', async ({ app, page }) => {
+  await app.pressButton(/^Marutham Cements/);
+  await app.pressButton('PDF');
+  const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Share')]);
+  expect(download.suggestedFilename()).toMatch(/Marutham Cements.*\.pdf$/);
+});

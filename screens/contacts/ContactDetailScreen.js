@@ -1,6 +1,8 @@
 // The account of route.params.contactId in one house: balances, schedules and the statement, newest first.
+import { StyleSheet } from 'react-native';
 import Button from '../../components/common/Button';
 import RecordList from '../../components/common/RecordList';
+import Row from '../../components/common/Row';
 import { ROUTES } from '../../constants/routes';
 import { CONTACT_KINDS } from '../../features/contacts/constants';
 import useContactActions from '../../features/contacts/hooks/useContactActions';
@@ -71,7 +73,23 @@ export default function ContactDetailScreen({ navigation, route }) {
           </>
         ),
       }}
-      footer={entries?.length > 0 && <Button icon="logo-whatsapp" label="Send statement" onPress={sendStatement} />}
+      footer={
+        entries?.length > 0 && (
+          <Row>
+            <Button
+              variant="secondary"
+              icon="document-text-outline"
+              label="PDF"
+              onPress={() => openRoute(ROUTES.reports, { contactId })}
+            />
+            <Button icon="logo-whatsapp" label="Send statement" onPress={sendStatement} style={styles.sendButton} />
+          </Row>
+        )
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  sendButton: { flex: 1 },
+});

@@ -10,7 +10,7 @@ export default function ConstructionDueRow({ item }) {
   return (
     <UpcomingRow
       item={item}
-      dateLabel={isInstallment ? 'Due' : 'Next due'}
+      dateLabel={isInstallment ? 'Due' : 'Whole balance · Next due'}
       detail={item.detail}
       action={{ label: 'Pay', onPress: () => navigation.navigate(ROUTES.paymentForm, paymentParams) }}
     />

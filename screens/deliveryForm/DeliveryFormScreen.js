@@ -1,5 +1,4 @@
 // Adds, edits or shows a delivery: its stock receipt and its bill.
-import RecordForm from '../../components/forms/RecordForm';
 import { confirmAction, confirmDeletion } from '../../components/overlays/dialogs';
 import { showToast } from '../../contexts/overlays';
 import useHouse from '../../features/houses/hooks/useHouse';
@@ -14,6 +13,7 @@ import { getMaterial } from '../../features/materials/services/materialQueries';
 import { deliverySchema } from '../../features/materials/services/materialSchemas';
 import { formatStockQuantity } from '../../features/materials/services/materialText';
 import { deleteStockMove } from '../../features/materials/services/stockMoveService';
+import LedgerForm from '../../features/payments/components/LedgerForm';
 import { formatRupees } from '../../utils/money';
 import { resolveDuplicate } from '../expenseForm/balanceDialogs';
 import DeliveryFields from './DeliveryFields';
@@ -77,13 +77,14 @@ export default function DeliveryFormScreen({ navigation, route }) {
   };
 
   return (
-    <RecordForm
+    <LedgerForm
+      isEditing={Boolean(moveId)}
       {...(moveId ? editProps : addProps)}
       subtitle={houseName}
       schema={deliverySchema}
       isReadOnly={isCompleted}
     >
       <DeliveryFields houseId={houseId} isNew={!moveId} />
-    </RecordForm>
+    </LedgerForm>
   );
 }

@@ -2,7 +2,7 @@
 import { confirmAction, pickOption, showDialog } from '../../components/overlays/dialogs';
 import { hasDuplicateExpense } from '../../features/expenses/services/expenseSuggestions';
 import { getBillTotalPaise } from '../../features/expenses/services/gst';
-import { listScheduleBalances } from '../../features/expenses/services/scheduleLinks';
+import { NO_SCHEDULE_LINK, listScheduleBalances } from '../../features/expenses/services/scheduleLinks';
 import { isBalanceChosen, listBalanceChoices } from '../../features/payments/services/balanceChoices';
 import { hasDuplicatePurchase } from '../../features/payments/services/creditService';
 import { proposePaymentSplit } from '../../features/payments/services/paymentSplit';
@@ -18,9 +18,12 @@ export async function pickBalanceChanges(choices, selectedKey) {
   return findOption(choices, key)?.changes;
 }
 
-export async function resolveBalanceChoice(deps, entry, expenseId) {
-  if (isBalanceChosen(entry)) return entry;
-  const balances = await listScheduleBalances(deps, { ...entry, excludedBillId: expenseId });
+/** A choice whose schedule has since been deleted or merged is dropped and, if a balance remains, asked again. */
+export async function resolveBalanceChoice(deps, values, expenseId) {
+  const balances = await listScheduleBalances(deps, { ...values, excludedBillId: expenseId });
+  const isLinkStale = Boolean(values.scheduleId) && !balances.some(({ id }) => id === values.scheduleId);
+  if (isBalanceChosen(values) && !isLinkStale) return values;
+  const entry = isLinkStale ? { ...values, ...NO_SCHEDULE_LINK } : values;
   const choices = listBalanceChoices(balances, entry, { isNew: !expenseId });
   const changes = choices.length === 0 ? {} : await pickBalanceChanges(choices);
   return changes ? { ...entry, ...changes } : null;

@@ -1,6 +1,8 @@
 // A contact of the house, picked from a sheet or created there by name. Other props go to PickerField.
 import { useWatch } from 'react-hook-form';
 import PickerField from '../../../components/forms/PickerField';
+import { useRecordForm } from '../../../components/forms/RecordFormContext';
+import useFormField from '../../../components/forms/useFormField';
 import { pickOption } from '../../../components/overlays/dialogs';
 import { MAX_NAME_LENGTH } from '../../../constants/limits';
 import { useDeps } from '../../../contexts/DepsContext';
@@ -11,10 +13,29 @@ import { createContact, findContact, listContacts } from '../services/contactSer
 
 const NO_CONTACT_OPTION = { key: null, label: 'Nobody', icon: 'remove-circle-outline' };
 
+// A reminder opens other screens above a form, where the contact that the form holds can be deleted or merged.
+async function getContactName(deps, contactId) {
+  return contactId && ((await findContact(deps, contactId))?.name ?? 'Choose again');
+}
+
 /** @param props.newContactKind The kind of a contact that is created here. */
 export default function ContactField({ houseId, newContactKind, isRequired, ...props }) {
   const deps = useDeps();
-  const contact = useLiveQuery(findContact, useWatch({ name: props.name })).data;
+  const contactName = useLiveQuery(getContactName, useWatch({ name: props.name })).data;
+  const { setValue } = useFormField(props.name, props.onChange);
+  const { registerPendingInput } = useRecordForm();
+
+  // The sheet closes before the contact is stored, so Save must wait until the field holds its id.
+  async function addContact(name) {
+    const assignment = createContact(deps, { houseId, name, kind: newContactKind }).then(({ id }) => setValue(id));
+    const unregisterInput = registerPendingInput(() =>
+      assignment.then(
+        () => true,
+        () => false,
+      ),
+    );
+    await assignment.finally(unregisterInput);
+  }
 
   async function pickContactId(selectedKey) {
     const options = (await listContacts(deps, houseId)).map(toContactOption);
@@ -29,8 +50,8 @@ export default function ContactField({ houseId, newContactKind, isRequired, ...p
         name !== '' &&
         isNewName(name) && { key: { name }, label: `Add “${name}”`, icon: 'person-add-outline', tone: 'accent' },
     });
-    return choice?.name ? (await createContact(deps, { houseId, name: choice.name, kind: newContactKind })).id : choice;
+    return choice?.name ? addContact(choice.name) : choice;
   }
 
-  return <PickerField {...props} formatValue={() => contact?.name ?? ' '} pickValue={pickContactId} />;
+  return <PickerField {...props} formatValue={() => contactName ?? ' '} pickValue={pickContactId} />;
 }

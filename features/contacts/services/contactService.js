@@ -105,11 +105,17 @@ export function listContacts(deps, houseId, { isArchivedIncluded = false } = {})
 
 /**
  * A record may only refer to a contact of its own house or of all houses, so that deleting a house affects no other.
- * @throws {AppError} If contactId is not null and names a contact of another house.
+ * @throws {AppError} If contactId is not null and names no contact, or one of another house.
  */
 export async function assertContactAvailable(deps, contactId, houseId) {
   if (contactId === null) return;
-  const contact = await getRecord(deps, 'contacts', contactId);
+  const contact = await findContact(deps, contactId);
+  if (!contact) {
+    throw new AppError(`contacts has no row with id ${contactId}`, {
+      field: 'contactId',
+      userMessage: 'That contact was deleted or merged. Choose again',
+    });
+  }
   if (contact.houseId !== null && contact.houseId !== houseId) {
     throw new AppError(`Contact ${contactId} belongs to house ${contact.houseId}, not to ${houseId}`, {
       field: 'contactId',

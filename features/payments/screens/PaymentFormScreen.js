@@ -7,6 +7,7 @@ import MoneyField from '../../../components/forms/MoneyField';
 import MoreSection from '../../../components/forms/MoreSection';
 import RecordForm from '../../../components/forms/RecordForm';
 import TextField from '../../../components/forms/TextField';
+import { confirmAction } from '../../../components/overlays/dialogs';
 import { showToast } from '../../../contexts/overlays';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import { formatRupees } from '../../../utils/money';
@@ -23,6 +24,20 @@ import { getSchedule } from '../services/scheduleQueries';
 function describeTarget({ title, installments }, installmentId) {
   const index = installments.findIndex(({ id }) => id === installmentId);
   return joinDetails(title, index >= 0 && describeInstallment(installments[index], index));
+}
+
+/** A reminder opens other screens above this form, where its installment or balance can be paid first. */
+async function confirmPayment(deps, payment) {
+  const schedule = await getSchedule(deps, payment.scheduleId);
+  const addedPaise = schedule.paidPaise - payment.initialPaidPaise;
+  if (addedPaise <= 0) return payment;
+  const isConfirmed = await confirmAction({
+    title: 'Already paid?',
+    message: `You recorded ${formatRupees(addedPaise)} to ${schedule.vendorName} after you opened this form.`,
+    confirmLabel: 'Pay this as well',
+    cancelLabel: 'Go back',
+  });
+  return isConfirmed && payment;
 }
 
 function PaymentSummary({ schedule }) {
@@ -72,6 +87,7 @@ export default function PaymentFormScreen({ navigation, route }) {
       saveLabel="Mark paid"
       schema={paymentSchema}
       loadValues={(deps) => getPaymentDefaults(deps, { scheduleId, installmentId })}
+      confirmSave={confirmPayment}
       onSave={recordPayment}
       onSaved={closeForm}
       summary={schedule && <PaymentSummary schedule={schedule} />}

@@ -29,11 +29,15 @@ async function buildPaymentDefaults(deps, schedule, installmentId) {
     installmentId: installment?.id ?? null,
     category: schedule.category,
     amountPaise: (installment?.outstandingPaise ?? schedule.pendingPaise) || null,
+    initialPaidPaise: schedule.paidPaise,
     note: schedule.kind === 'Contract' ? contractNote : 'Paid on account',
   };
 }
 
-/** Resolves to values of paymentSchema that pay what is outstanding, today and by the last mode. */
+/**
+ * Resolves to values of paymentSchema that pay what is outstanding, today and by the last mode. initialPaidPaise lets
+ * the form detect a payment that was recorded after it opened.
+ */
 export function getPaymentDefaults(deps, { scheduleId, installmentId }) {
   return readSnapshot(deps, async (deps) =>
     buildPaymentDefaults(deps, await getSchedule(deps, scheduleId), installmentId),

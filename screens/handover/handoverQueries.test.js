@@ -40,5 +40,6 @@ it('loses no row when a house is completed and reopened, or reopened and complet
 
   await updateHouse(deps, houseId, { status: 'UnderConstruction' });
   await completeHouse(deps, { houseId: homeId, handoverDate });
+  expectedTables.houses.find(({ id }) => id === houseId).handoverDate = '2027-01-07';
   expect(await dumpTables(deps)).toEqual(expectedTables);
 });

@@ -13,6 +13,7 @@ import { FONTS } from './constants/theme';
 import { DepsContext } from './contexts/DepsContext';
 import { closeOverlays } from './contexts/overlays';
 import TextExtractionRunner from './features/documents/components/TextExtractionRunner';
+import { getInitialTabsRoute } from './features/houses/services/initialTabsRoute';
 import LockGate from './features/lock/components/LockGate';
 import useLockStartup from './features/lock/hooks/useLockStartup';
 import useStartup from './hooks/useStartup';
@@ -23,7 +24,7 @@ import DatabaseErrorScreen from './screens/DatabaseErrorScreen';
 const FONT_SOURCES = { [FONTS.regular]: Inter_400Regular, [FONTS.medium]: Inter_500Medium, ...Ionicons.font };
 
 export default function App({ adapters }) {
-  const { deps, draftRoutes, error, retry } = useStartup(adapters);
+  const { deps, tabsRoute, draftRoutes, error, retry } = useStartup(adapters, getInitialTabsRoute);
   const isLockLoaded = useLockStartup(adapters);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   // Drafts are not reopened after a render error, because one of them may have caused it.
@@ -49,7 +50,7 @@ export default function App({ adapters }) {
             <ErrorBoundary onReset={resetAfterRenderError}>
               <OverlayHost>
                 {deps ? (
-                  <RootNavigator draftRoutes={hasRenderFailed ? [] : draftRoutes} />
+                  <RootNavigator tabsRoute={tabsRoute} draftRoutes={hasRenderFailed ? [] : draftRoutes} />
                 ) : (
                   <DatabaseErrorScreen error={error} onRetry={retry} />
                 )}

@@ -10,13 +10,13 @@ import TabNavigator from './TabNavigator';
 const DOCUMENT_TITLE = { enabled: false };
 
 /** @param props.draftRoutes The forms that were unfinished when the app last ended; they open again. */
-export default function RootNavigator({ draftRoutes }) {
+export default function RootNavigator({ tabsRoute, draftRoutes }) {
   useQueryRefresh();
   return (
     <NavigationContainer
       ref={navigationRef}
       documentTitle={DOCUMENT_TITLE}
-      initialState={{ routes: [{ name: ROUTES.tabs }, ...draftRoutes] }}
+      initialState={{ routes: [tabsRoute, ...draftRoutes] }}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />

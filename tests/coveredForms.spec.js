@@ -85,3 +85,15 @@ test('a delivery form asks before it overwrites its bill that was edited as an e
   await app.pressButton('Replace them');
   await expect.poll(() => getSummary(app)).toMatchObject({ spentPaise: 2_000_000 });
 });
+
+test('opening a covered form again returns to it with its unsaved values', async ({ app }) => {
+  await app.pressButton('Pay ₹60,000 to Vaigai Works');
+  await app.fillInput('Amount', '25,000');
+  await app.navigate('ScheduleDetail', { houseId, scheduleId });
+  await app.pressButton('Mark paid: Roof slab');
+  await expect(app.getInput('Amount')).toHaveValue('25,000');
+  await app.pressButton('Mark paid');
+  await goBackThrough(app, 'Plot 27');
+  expect(await getSummary(app)).toMatchObject({ spentPaise: 2_500_000 });
+  expect(await app.callService('listDraftRoutes')).toEqual([]);
+});

@@ -37,3 +37,12 @@ test('deleting a house that has records asks for its name', async ({ app }) => {
   await app.pressButton('Delete');
   await expect(app.getButton('Add your first house')).toBeVisible();
 });
+
+test('opens on Home when every house is Completed', async ({ app }) => {
+  await app.callService('createHouse', { name: 'Plot 27', status: 'Completed' });
+  await app.reload();
+  await expect(app.getButton(/Plot 27/)).toBeVisible();
+  await app.selectTab('Building');
+  await expect(app.content).toContainText('Nothing is being built');
+  await expect(app.getButton('Add your first house')).toBeHidden();
+});

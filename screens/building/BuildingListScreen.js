@@ -7,12 +7,14 @@ import QueryStatus from '../../components/common/QueryStatus';
 import Screen from '../../components/common/Screen';
 import { ROUTES } from '../../constants/routes';
 import BackupPrompt from '../../features/backup/components/BackupPrompt';
+import { hasOnlyCompletedHouses } from '../../features/houses/services/houseService';
 import useLiveQuery from '../../hooks/useLiveQuery';
 import BuildingCard from './BuildingCard';
 import { listBuildingSummaries } from './buildingQueries';
 
 export default function BuildingListScreen({ navigation }) {
   const query = useLiveQuery(listBuildingSummaries);
+  const hasOnlyHomes = useLiveQuery(hasOnlyCompletedHouses).data;
   const addHouse = () => navigation.navigate(ROUTES.houseForm);
 
   return (
@@ -25,7 +27,16 @@ export default function BuildingListScreen({ navigation }) {
     >
       <BackupPrompt />
       <QueryStatus query={query} />
-      {query.data?.length === 0 && (
+      {hasOnlyHomes && (
+        <EmptyState
+          icon="hammer-outline"
+          title="Nothing is being built"
+          message="Completed houses are on the Home tab."
+        >
+          <Button variant="secondary" icon="add" label="Add a house" onPress={addHouse} />
+        </EmptyState>
+      )}
+      {query.data?.length === 0 && hasOnlyHomes === false && (
         <>
           <EmptyState
             illustration={<Logo />}

@@ -1,6 +1,7 @@
 // One expo-sqlite connection. It also works in a browser.
 import { openDatabaseAsync } from 'expo-sqlite';
 import { retainDuring } from './nativeObjects';
+import { addStatementCache } from './statementCache';
 
 // synchronous = FULL makes each commit survive a power loss.
 const CONNECTION_PRAGMAS = `
@@ -16,16 +17,39 @@ async function prepareStatement(database, source) {
   }
 }
 
-async function executeStatement(database, source, parameters, readResult) {
+async function runStatement(database, source, parameters) {
   const statement = await prepareStatement(database, source);
   return retainDuring([statement], async () => {
     try {
-      return await readResult(await statement.executeAsync(parameters));
+      return { changes: (await statement.executeAsync(parameters)).changes };
     } finally {
       // finalizeAsync only repeats the error of a failed step, with less detail.
       await Promise.allSettled([statement.finalizeAsync()]);
     }
   });
+}
+
+/** A repeated read takes two native calls, because the column names are read only once. */
+async function prepareQuery(database, source) {
+  const statement = await prepareStatement(database, source);
+  let columnNames;
+
+  function toRow(values) {
+    const row = {};
+    for (let index = 0; index < values.length; index += 1) row[columnNames[index]] = values[index];
+    return row;
+  }
+
+  async function readRows(parameters) {
+    const tuples = await (await statement.executeForRawResultAsync(parameters)).getAllAsync();
+    if (tuples.length > 0) columnNames ??= await statement.getColumnNamesAsync();
+    return tuples.map(toRow);
+  }
+
+  return {
+    getAll: (parameters) => retainDuring([statement], () => readRows(parameters)),
+    finalize: () => retainDuring([statement], () => statement.finalizeAsync()),
+  };
 }
 
 export async function openSqliteConnection(databaseName) {
@@ -36,11 +60,11 @@ export async function openSqliteConnection(databaseName) {
     await database.closeAsync();
     throw error;
   }
-  return {
+  const connection = {
     executeScript: (script) => database.execAsync(script),
-    run: (source, parameters) => executeStatement(database, source, parameters, ({ changes }) => ({ changes })),
-    getAll: (source, parameters) => executeStatement(database, source, parameters, (result) => result.getAllAsync()),
+    run: (source, parameters) => runStatement(database, source, parameters),
     isInTransaction: () => database.isInTransactionAsync(),
     close: () => database.closeAsync(),
   };
+  return addStatementCache(connection, (source) => prepareQuery(database, source));
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import nodeSqlite from 'node-sqlite3-wasm';
 import { createDatabaseFileMethods } from '../../adapters/databaseFiles';
+import { addStatementCache } from '../../adapters/statementCache';
 import createNodeFiles from './nodeFiles';
 
 /** The library survives a killed process only in WAL mode, which needs exclusive locking and no stale lock. */
@@ -22,20 +23,25 @@ function openDatabase(databasePath) {
   }
 }
 
+async function prepareQuery(database, source) {
+  const statement = database.prepare(source);
+  return { getAll: async (parameters) => statement.all(parameters), finalize: async () => statement.finalize() };
+}
+
 export default function createNodeSqlite(databasePath) {
   const directory = path.dirname(databasePath);
   return {
     async openConnection(databaseName = path.basename(databasePath)) {
       const database = openDatabase(path.join(directory, databaseName));
-      return {
+      const connection = {
         executeScript: async (script) => database.exec(script),
         run: async (source, parameters) => ({ changes: database.run(source, parameters).changes }),
-        getAll: async (source, parameters) => database.all(source, parameters),
         isInTransaction: async () => database.inTransaction,
         close: async () => {
           if (database.isOpen) database.close();
         },
       };
+      return addStatementCache(connection, (source) => prepareQuery(database, source));
     },
 
     ...createDatabaseFileMethods(createNodeFiles(directory), pathToFileURL(directory).href),

@@ -1,9 +1,11 @@
 // Adds the SQLite WebAssembly binary to the assets and watches the app's directories, which are outside dev/.
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const appConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = config;

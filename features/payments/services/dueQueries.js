@@ -18,7 +18,9 @@ export function getOwedPaise(deps, houseId) {
 
 /** Lists `{ category, owedPaise }`, largest first. The amounts add up to getOwedPaise. */
 export async function listOwedByCategory(deps, houseId) {
-  const parts = (await listSchedules(deps, { houseId, isPending: true })).flatMap(listOwedParts);
+  const parts = (await listSchedules(deps, { houseId, isPending: true, isHistoryOmitted: true })).flatMap(
+    listOwedParts,
+  );
   return [...groupBy(parts, (part) => part.category)]
     .map(([category, group]) => ({ category, owedPaise: sumBy(group, 'amountPaise') }))
     .sort((left, right) => right.owedPaise - left.owedPaise);

@@ -1,34 +1,24 @@
 // Reads schedules with their installments, adjustments and payments.
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { joinConditions } from '../../../services/database/queries';
 import { getToday } from '../../../utils/dates';
 import { RecordNotFoundError } from '../../../utils/errors';
 import { SCHEDULE_BALANCE } from '../../expenses/services/scheduleLinks';
 import { allocatePayments } from './allocation';
-
-// A purchase whose own payments equal its amount changes no other installment, and neither do those payments.
-const buildRetainedIdTable = (condition) => sql`
-  WITH retainedIds AS MATERIALIZED (
-    SELECT installments.id FROM (SELECT id, kind FROM paymentSchedules WHERE ${condition}) AS schedules
-    CROSS JOIN paymentInstallments AS installments ON scheduleId = schedules.id
-    WHERE kind = 'Contract'
-      OR amountPaise IS NOT (SELECT sum(amountPaise) FROM expenses WHERE installmentId = installments.id))`;
+import { OPEN_ACCOUNT_JSON, allocateOpenPurchases } from './openPurchaseQueries';
 
 // Rows travel as JSON arrays, which are about half the size of objects.
-const buildInstallmentTuples = (isHistoryOmitted) => sql`
+const INSTALLMENT_TUPLES = sql`
   SELECT json_group_array(json_array(id, label, amountPaise, dueDate, purchaseDate, json(parts))) FROM (
     SELECT id, label, amountPaise, dueDate, purchaseDate, parts FROM paymentInstallments
-    WHERE scheduleId = paymentSchedules.id ${isHistoryOmitted ? sql`AND id IN retainedIds` : empty}
-    ORDER BY position, id)`;
+    WHERE scheduleId = paymentSchedules.id ORDER BY purchaseDate, position, id)`;
 const ADJUSTMENT_TUPLES = sql`
   SELECT json_group_array(json_array(id, date, amountPaise, note)) FROM paymentAdjustments
   WHERE scheduleId = paymentSchedules.id`;
-const buildPaymentTuples = (isHistoryOmitted) => sql`
+const PAYMENT_TUPLES = sql`
   SELECT json_group_array(json_array(groupId, paymentDate, billPaise, installmentId, isAdvance, mode)) FROM (
     SELECT groupId, date AS paymentDate, sum(amountPaise) AS billPaise, installmentId, isAdvance, mode FROM expenses
-    WHERE scheduleId = paymentSchedules.id
-      ${isHistoryOmitted ? sql`AND (installmentId IS NULL OR +installmentId IN retainedIds)` : empty}
-    GROUP BY groupId)`;
+    WHERE scheduleId = paymentSchedules.id GROUP BY groupId)`;
 
 function toInstallment([id, label, amountPaise, dueDate, purchaseDate, parts]) {
   return { id, label, amountPaise, dueDate, purchaseDate, parts };
@@ -47,8 +37,8 @@ function toPayment([id, date, amountPaise, installmentId, isAdvance, mode]) {
  * payments (one per bill) and the members of allocatePayments.
  * @param filter.isPending Keeps only schedules on which something is owed.
  * @param filter.maxDueDate Keeps only schedules with an installment that is due on or before this date.
- * @param filter.isHistoryOmitted Leaves out exactly paid purchases with their payments. That lowers totalPaise and
- *   paidPaise alike, and changes no outstanding amount.
+ * @param filter.isHistoryOmitted May leave out the paid purchases of a Credit account, and merges its payments. The
+ *   amounts of the account, and the status and outstandingPaise of each listed purchase, stay the same.
  */
 export async function listSchedules(deps, { id, houseId, contactId, isPending, maxDueDate, isHistoryOmitted }) {
   const condition = joinConditions([
@@ -59,24 +49,28 @@ export async function listSchedules(deps, { id, houseId, contactId, isPending, m
     maxDueDate &&
       sql`EXISTS (SELECT 1 FROM paymentInstallments WHERE scheduleId = paymentSchedules.id AND dueDate <= ${maxDueDate})`,
   ]);
+  const recordColumns = isHistoryOmitted
+    ? sql`iif(kind = 'Credit', (${OPEN_ACCOUNT_JSON}), NULL) AS openAccount,
+        iif(kind = 'Credit', '[]', (${INSTALLMENT_TUPLES})) AS installments,
+        iif(kind = 'Credit', '[]', (${PAYMENT_TUPLES})) AS payments`
+    : sql`(${INSTALLMENT_TUPLES}) AS installments, (${PAYMENT_TUPLES}) AS payments`;
   const rows = await deps.database.getAll(sql`
-    ${isHistoryOmitted ? buildRetainedIdTable(condition) : empty}
     SELECT id, houseId, contactId, kind, title, category, date, totalPaise AS agreedPaise,
       quantityThousandths / 1000.0 AS quantity, unit, ratePaise, vendorName, vendorKind, vendorPhone,
-      (${buildInstallmentTuples(isHistoryOmitted)}) AS installments, (${ADJUSTMENT_TUPLES}) AS adjustments,
-      (${buildPaymentTuples(isHistoryOmitted)}) AS payments
+      (${ADJUSTMENT_TUPLES}) AS adjustments, ${recordColumns}
     FROM paymentSchedules
     CROSS JOIN (SELECT id AS contactId, name AS vendorName, kind AS vendorKind, phone AS vendorPhone FROM contacts)
       USING (contactId)
     WHERE ${condition} ORDER BY id`);
   const today = getToday(deps);
-  return rows.map((row) => {
+  return rows.map(({ openAccount, ...row }) => {
     const schedule = {
       ...row,
       installments: JSON.parse(row.installments).map(toInstallment),
       adjustments: JSON.parse(row.adjustments).map(toAdjustment),
       payments: JSON.parse(row.payments).map(toPayment),
     };
+    if (openAccount) return allocateOpenPurchases(schedule, JSON.parse(openAccount), today);
     return { ...schedule, ...allocatePayments(schedule, today) };
   });
 }

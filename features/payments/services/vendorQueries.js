@@ -41,7 +41,8 @@ function summarizeAccount(balances, paidPaise) {
 export function listContactBalances(deps, houseId) {
   return readSnapshot(deps, async (deps) => {
     const today = getToday(deps);
-    const schedulesByContact = groupBy(await listSchedules(deps, { houseId }), (schedule) => schedule.contactId);
+    const schedules = await listSchedules(deps, { houseId, isHistoryOmitted: true });
+    const schedulesByContact = groupBy(schedules, (schedule) => schedule.contactId);
     return (await listContacts(deps, houseId, { isArchivedIncluded: true })).map((contact) => ({
       ...contact,
       ...summarizeBalances(schedulesByContact.get(contact.id) ?? [], today),

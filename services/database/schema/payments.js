@@ -39,7 +39,8 @@ CREATE TABLE paymentInstallments (
   CHECK ((purchaseDate IS NULL) = (parts IS NULL))
 ) STRICT;
 CREATE INDEX paymentInstallments_houseId ON paymentInstallments (houseId);
-CREATE INDEX paymentInstallments_scheduleId ON paymentInstallments (scheduleId, position, id, amountPaise, dueDate);
+CREATE INDEX paymentInstallments_scheduleId
+  ON paymentInstallments (scheduleId, purchaseDate, position, id, amountPaise, dueDate);
 ${defineAttachmentOwner('installmentId', 'paymentInstallments')}
 
 CREATE TABLE paymentAdjustments (

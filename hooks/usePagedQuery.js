@@ -1,49 +1,56 @@
 // A live query over a keyset-paginated list.
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { PAGE_SIZE } from '../constants/limits';
 import { useDeps } from '../contexts/DepsContext';
 import { reportError } from '../contexts/overlays';
+import { createTaskQueue } from '../utils/async';
+import { EMPTY_WINDOW, RETAINED_PAGE_COUNT, appendPage, prependPage, reloadWindow } from './pageWindow';
 import useLiveQuery from './useLiveQuery';
 
+const createPageReader = (deps, listPage, filterJson) => (cursor) =>
+  listPage(deps, { ...JSON.parse(filterJson), cursor, limit: PAGE_SIZE });
+
 /**
- * Returns the result of useLiveQuery with the loaded rows as data, and loadMore. A commit reloads as many rows as
- * were loaded, so the list keeps its scroll position.
+ * Returns the result of useLiveQuery with the loaded rows as data, and `loadNext`, `loadPrevious` and `canDropPages` for
+ * QueryList. Only the pages around the scroll position stay loaded, and a commit reloads only those.
  * @param listPage Takes deps and `{ ...filter, cursor, limit }`, and resolves to `{ rows, nextCursor }`.
  */
 export default function usePagedQuery(listPage, filter) {
   const deps = useDeps();
-  const filterJson = JSON.stringify(filter);
-  const loadedExtent = useRef(null);
-  const extendingPage = useRef(null);
-  const [extension, setExtension] = useState(null);
+  // Reloads and extensions take turns, so that each starts from the result of the last.
+  const [enqueue] = useState(createTaskQueue);
+  const latestWindow = useRef(null);
+  const [extendedWindow, setExtendedWindow] = useState(null);
 
-  const listLoadedRows = useCallback(
-    async (deps, filterJson) => {
-      const limit = loadedExtent.current?.filterJson === filterJson ? loadedExtent.current.rowCount : PAGE_SIZE;
-      return { ...(await listPage(deps, { ...JSON.parse(filterJson), limit })), filterJson };
-    },
-    [listPage],
+  const reloadPages = useCallback(
+    (deps, filterJson) =>
+      enqueue(async () => {
+        const staleWindow = latestWindow.current?.filterJson === filterJson ? latestWindow.current : EMPTY_WINDOW;
+        const pageWindow = await reloadWindow(createPageReader(deps, listPage, filterJson), staleWindow);
+        latestWindow.current = { ...pageWindow, filterJson, version: (latestWindow.current?.version ?? 0) + 1 };
+        return latestWindow.current;
+      }),
+    [enqueue, listPage],
   );
-  const query = useLiveQuery(listLoadedRows, filterJson);
-  const page = extension && extension.basePage === query.data ? extension.page : query.data;
+  const query = useLiveQuery(reloadPages, JSON.stringify(filter));
+  const pageWindow = extendedWindow?.version > query.data?.version ? extendedWindow : query.data;
 
-  async function loadMore() {
-    if (!page?.nextCursor || extendingPage.current === page) return;
-    extendingPage.current = page;
-    try {
-      const nextPage = await listPage(deps, {
-        ...JSON.parse(page.filterJson),
-        cursor: page.nextCursor,
-        limit: PAGE_SIZE,
-      });
-      const rows = page.rows.concat(nextPage.rows);
-      loadedExtent.current = { filterJson: page.filterJson, rowCount: rows.length };
-      setExtension({ basePage: query.data, page: { ...page, rows, nextCursor: nextPage.nextCursor } });
-    } catch (error) {
-      extendingPage.current = null;
-      reportError(error);
-    }
+  function extendWindow(addPage) {
+    return enqueue(async () => {
+      const { filterJson, version } = latestWindow.current;
+      if (filterJson !== pageWindow.filterJson) return;
+      const nextWindow = await addPage(createPageReader(deps, listPage, filterJson), latestWindow.current);
+      latestWindow.current = { ...nextWindow, filterJson, version: version + 1 };
+      setExtendedWindow(latestWindow.current);
+    }).catch(reportError);
   }
 
-  return { ...query, data: page?.rows, loadMore };
+  const hasPrevious = pageWindow?.cursors.length > 0;
+  return {
+    ...query,
+    data: useMemo(() => pageWindow?.pages.flatMap((page) => page.rows), [pageWindow]),
+    loadNext: pageWindow?.pages.at(-1).nextCursor ? () => extendWindow(appendPage) : undefined,
+    loadPrevious: hasPrevious ? () => extendWindow(prependPage) : undefined,
+    canDropPages: hasPrevious || pageWindow?.pages.length >= RETAINED_PAGE_COUNT,
+  };
 }

@@ -1,16 +1,13 @@
 // A screen that lists the rows of a live or paged query, in cards under optional section headings.
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import useListScrollReset from '../../hooks/useListScrollReset';
 import Button from './Button';
 import EmptyState from './EmptyState';
+import QueryList from './QueryList';
 import QueryStatus from './QueryStatus';
 import Screen from './Screen';
 import Section from './Section';
-
-// A new first row must be visible after a save, so the list does not anchor to the previous first row.
-const CONTENT_POSITION = { disabled: true };
 
 /**
  * Other props go to Screen.
@@ -64,16 +61,12 @@ export default function RecordList({
     >
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       {rows && !pendingQuery ? (
-        <FlashList
+        <QueryList
           ref={listRef}
+          query={query}
           data={rows}
           renderItem={renderItem}
           keyExtractor={getRowKey}
-          onEndReached={query.loadMore}
-          onEndReachedThreshold={1}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={CONTENT_POSITION}
           contentContainerStyle={toolbar ? styles.contentBelowToolbar : styles.content}
           ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
           ListFooterComponent={listFooter || null}

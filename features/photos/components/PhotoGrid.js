@@ -1,32 +1,29 @@
 // The thumbnails of a filter, in sections by date or, for concealed work, by room. Only visible rows are mounted.
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import EmptyState from '../../../components/common/EmptyState';
+import QueryList from '../../../components/common/QueryList';
 import QueryStatus from '../../../components/common/QueryStatus';
 import { SPACING } from '../../../constants/theme';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import useToday from '../../../hooks/useToday';
 import { groupBy } from '../../../utils/collections';
 import { formatDateHeading } from '../../../utils/dates';
-import { listPhotos } from '../services/photoQueries';
+import { listGridPhotos } from '../services/photoQueries';
 import PhotoGridRow, { COLUMN_COUNT } from './PhotoGridRow';
 import PhotoTile from './PhotoTile';
 
-// A new first row must be visible after an import, so the list does not anchor to the previous first row.
-const CONTENT_POSITION = { disabled: true };
-
-function buildGridRows(photos, isGroupedByRoom, today) {
-  const sections = groupBy(photos, (photo) => (isGroupedByRoom ? photo.room : photo.date));
-  return [...sections].flatMap(([sectionKey, sectionPhotos]) => {
+function buildGridRows(photos, today) {
+  return [...groupBy(photos, (photo) => photo.sectionKey)].flatMap(([sectionKey, sectionPhotos]) => {
     const heading = {
-      title: isGroupedByRoom ? sectionKey || 'No room' : formatDateHeading(sectionKey, today),
+      title: sectionKey === sectionPhotos[0].date ? formatDateHeading(sectionKey, today) : sectionKey || 'No room',
       detail: sectionPhotos.find((photo) => photo.caption)?.caption,
     };
-    return Array.from({ length: Math.ceil(sectionPhotos.length / COLUMN_COUNT) }, (_, rowIndex) => ({
+    const photosByRow = groupBy(sectionPhotos, (photo) => Math.floor(photo.indexInSection / COLUMN_COUNT));
+    return [...photosByRow].map(([rowIndex, rowPhotos]) => ({
       key: `${rowIndex} ${sectionKey}`,
       heading: rowIndex === 0 ? heading : null,
-      photos: sectionPhotos.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+      photos: rowPhotos,
     }));
   });
 }
@@ -52,11 +49,8 @@ function getEmptyState({ stage, room, query, isConcealed }, isReadOnly) {
 /** @param props.selectedIds Makes the tiles checkboxes unless it is null or undefined. */
 export default function PhotoGrid({ filter, selectedIds, isReadOnly, onPress, onLongPress }) {
   const today = useToday();
-  const query = usePagedQuery(listPhotos, filter);
-  const rows = useMemo(
-    () => query.data && buildGridRows(query.data, filter.isConcealed, today),
-    [query.data, filter.isConcealed, today],
-  );
+  const query = usePagedQuery(listGridPhotos, filter);
+  const rows = useMemo(() => query.data && buildGridRows(query.data, today), [query.data, today]);
   if (!rows) return <QueryStatus query={query} />;
 
   const renderPhoto = (photo) => (
@@ -69,19 +63,15 @@ export default function PhotoGrid({ filter, selectedIds, isReadOnly, onPress, on
   );
 
   return (
-    <FlashList
+    <QueryList
       key={JSON.stringify(filter)}
+      query={query}
       data={rows}
       renderItem={({ item: { heading, photos }, index }) => (
         <PhotoGridRow heading={heading} photos={photos} isFirst={index === 0} renderPhoto={renderPhoto} />
       )}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.heading ? 'firstRow' : 'row')}
-      onEndReached={query.loadMore}
-      onEndReachedThreshold={1}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={CONTENT_POSITION}
       contentContainerStyle={styles.content}
       ListEmptyComponent={<EmptyState {...getEmptyState(filter, isReadOnly)} />}
     />

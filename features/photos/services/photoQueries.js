@@ -53,6 +53,25 @@ export async function listPhotos(deps, { cursor, limit = PAGE_SIZE, ...filter })
 }
 
 /**
+ * Like listPhotos, with the sectionKey (date, or room of concealed work) and indexInSection of each photo. The index
+ * counts from the start of the list, so a photo keeps its cell of the grid when earlier pages are dropped.
+ */
+export async function listGridPhotos(deps, { cursor, ...filter }) {
+  const page = await listPhotos(deps, { ...filter, cursor: cursor?.sortKey });
+  let position = cursor?.position;
+  const rows = page.rows.map((photo) => {
+    const sectionKey = filter.isConcealed ? photo.room : photo.date;
+    // Rooms are ordered without regard to case.
+    const isSameSection = sectionKey.toLowerCase() === position?.sectionKey.toLowerCase();
+    position = isSameSection
+      ? { ...position, indexInSection: position.indexInSection + 1 }
+      : { sectionKey, indexInSection: 0 };
+    return { ...photo, ...position };
+  });
+  return { rows, nextCursor: page.nextCursor && { sortKey: page.nextCursor, position } };
+}
+
+/**
  * Resolves to the photos in the order of photoIds.
  * @throws {RecordNotFoundError} If one of them does not exist.
  */

@@ -20,6 +20,11 @@ export function buildSearchCondition(query, buildWordCondition = (word) => sql`i
   return joinConditions(splitSearchWords(query).map(buildWordCondition));
 }
 
+/** SQLite prepares a statement again on each run if its LIMIT is a bare parameter; the cast prevents that. */
+export function buildLimitClause(limit) {
+  return sql`LIMIT CAST(${limit} AS INTEGER)`;
+}
+
 /**
  * Returns `{ rows, nextCursor }` for keyset pagination.
  * @param rows The result of a query with `LIMIT limit`.

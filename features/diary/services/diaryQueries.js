@@ -3,7 +3,7 @@
 import sql, { raw } from 'sql-template-tag';
 import { PAGE_SIZE } from '../../../constants/limits';
 import { ATTACHMENT_COLUMNS } from '../../../services/attachments/attachments';
-import { buildPage, buildSearchCondition, joinConditions } from '../../../services/database/queries';
+import { buildLimitClause, buildPage, buildSearchCondition, joinConditions } from '../../../services/database/queries';
 import { readSnapshot } from '../../../services/database/transactions';
 import { RecordNotFoundError } from '../../../utils/errors';
 import { listPhotoAttachments } from '../../photos/services/photoQueries';
@@ -26,7 +26,7 @@ function selectEntries(deps, conditions, limit) {
         FROM (SELECT * FROM diaryCrews WHERE diaryId = entries.id ORDER BY id))),
       'photoIds', json((SELECT json_group_array(photoId) FROM diaryPhotos WHERE diaryId = entries.id)),
       'voiceNoteCount', (SELECT count(*) FROM attachments WHERE diaryId = entries.id)))
-    FROM (SELECT * FROM diaryEntries WHERE ${joinConditions(conditions)} ORDER BY date DESC LIMIT ${limit}) AS entries`);
+    FROM (SELECT * FROM diaryEntries WHERE ${joinConditions(conditions)} ORDER BY date DESC ${buildLimitClause(limit)}) AS entries`);
 }
 
 /** Resolves to `{ rows, nextCursor }`, newest first. */

@@ -1,7 +1,7 @@
 // Lists and totals of expenses. A filter is `{ houseId, category, startDate, endDate, contactId, query }`.
 import sql, { join } from 'sql-template-tag';
 import { PAGE_SIZE } from '../../../constants/limits';
-import { buildPage, buildValueList, joinConditions } from '../../../services/database/queries';
+import { buildLimitClause, buildPage, buildValueList, joinConditions } from '../../../services/database/queries';
 import { readSnapshot } from '../../../services/database/transactions';
 import { groupBy, sumBy } from '../../../utils/collections';
 import { parseRupeesToPaise } from '../../../utils/money';
@@ -45,27 +45,38 @@ async function buildSource(deps, { houseId, category, startDate, endDate, contac
   ])}`;
 }
 
+function toBill([id, date, amountPaise, categories, mode, note, vendorName, attachmentCount, partCount]) {
+  return {
+    id,
+    date,
+    amountPaise,
+    categories: categories.split(','),
+    mode,
+    note,
+    vendorName,
+    attachmentCount,
+    partCount,
+  };
+}
+
 /** Resolves to a page of bills, newest first. A split bill is one row, with the sum of its parts that match. */
 export function listExpenses(deps, { cursor, limit = PAGE_SIZE, ...filter }) {
   return readSnapshot(deps, async (deps) => {
-    const bills = await deps.database.getJson(sql`
-      SELECT json_group_array(json_object(
-        'id', bills.id, 'date', bills.date, 'amountPaise', bills.amountPaise, 'categories', json(bills.categories),
-        'mode', expenses.mode, 'note', expenses.note,
-        'vendorName', (SELECT name FROM contacts WHERE id = expenses.contactId),
-        'attachmentCount', (SELECT count(*) FROM attachments WHERE expenseId = bills.id),
-        'partCount', (
-          SELECT count(*) FROM expenses AS parts
-          WHERE parts.houseId = expenses.houseId AND parts.date = bills.date AND parts.groupId = bills.id)))
+    const tuples = await deps.database.getJson(sql`
+      SELECT json_group_array(json_array(
+        bills.id, bills.date, bills.amountPaise, bills.categories, expenses.mode, expenses.note,
+        (SELECT name FROM contacts WHERE id = expenses.contactId),
+        (SELECT count(*) FROM attachments WHERE expenseId = bills.id),
+        (SELECT 1 + count(*) FROM expenses WHERE groupId = bills.id AND id <> groupId)))
       FROM (
         SELECT groupId AS id, rowid AS partRowid, date, sum(amountPaise) AS amountPaise,
-          json_group_array(category) AS categories
+          group_concat(category) AS categories
         ${await buildSource(deps, filter)}
           AND ${joinConditions([cursor && sql`(date, groupId) < (${cursor.date}, ${cursor.id})`])}
-        GROUP BY date, groupId ORDER BY date DESC, groupId DESC LIMIT ${limit}
+        GROUP BY date, groupId ORDER BY date DESC, groupId DESC ${buildLimitClause(limit)}
       ) AS bills
       CROSS JOIN expenses ON expenses.rowid = bills.partRowid`);
-    return buildPage(bills, limit, ({ date, id }) => ({ date, id }));
+    return buildPage(tuples.map(toBill), limit, ({ date, id }) => ({ date, id }));
   });
 }
 
@@ -90,9 +101,16 @@ export function getExpenseTotals(deps, filter) {
 
 /** Lists `{ category, spentPaise }` of each category that has expenses, largest first. */
 export function listCategoryTotals(deps, houseId) {
+  // One sum per category, where GROUP BY would read and compare the category of every row.
   return deps.database.getAll(sql`
-    SELECT category, sum(amountPaise) AS spentPaise FROM expenses WHERE houseId = ${houseId}
-    GROUP BY category ORDER BY spentPaise DESC`);
+    WITH RECURSIVE categories (name) AS (
+      SELECT min(category) FROM expenses WHERE houseId = ${houseId}
+      UNION ALL
+      SELECT (SELECT min(category) FROM expenses WHERE houseId = ${houseId} AND category > name)
+      FROM categories WHERE name IS NOT NULL)
+    SELECT name AS category,
+      (SELECT sum(amountPaise) FROM expenses WHERE houseId = ${houseId} AND category = name) AS spentPaise
+    FROM categories WHERE name IS NOT NULL ORDER BY spentPaise DESC, category`);
 }
 
 export function getSpentPaise(deps, houseId) {

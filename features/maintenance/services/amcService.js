@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { MAX_DATE } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
-import { joinConditions } from '../../../services/database/queries';
+import { buildLimitClause, joinConditions } from '../../../services/database/queries';
 import { getRecord } from '../../../services/database/records';
 import { buildDateOrderCheck } from '../../../utils/dateOrder';
 import { addCalendarDays, countDaysBetween, countMonthsBetween, getPeriodEnd, getToday } from '../../../utils/dates';
@@ -108,7 +108,7 @@ export async function listUpcomingAmcs(deps, { houseId, endDate = MAX_DATE, limi
     SELECT amcs.id, houseId, houses.name AS houseName, "end" AS date, category, provider,
       ${APPLIANCE_NAME} AS applianceName
     FROM ${buildHomeSource('amcs', houseId)}
-    WHERE "end" <= ${endDate} AND NOT isDismissed AND NOT ${RENEWED_CONDITION} ORDER BY "end" LIMIT ${limit}`);
+    WHERE "end" <= ${endDate} AND NOT isDismissed AND NOT ${RENEWED_CONDITION} ORDER BY "end" ${buildLimitClause(limit)}`);
   return amcs.map((amc) => ({
     ...amc,
     kind: 'Amc',

@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import { MAX_DATE, PAGE_SIZE } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
-import { buildPage, buildSearchCondition, joinConditions } from '../../../services/database/queries';
+import { buildLimitClause, buildPage, buildSearchCondition, joinConditions } from '../../../services/database/queries';
 import { NO_LIMIT, buildHomeSource } from '../../houses/services/homeScope';
 import { buildAmcCoverCondition } from './coverage';
 import { APPLIANCE_NAME, describeSubject, getCategory } from './subjects';
@@ -44,7 +44,7 @@ export async function listMaintenanceEntries(deps, { cursor, limit = PAGE_SIZE, 
       EXISTS (SELECT 1 FROM attachments WHERE maintenanceEntryId = maintenanceEntries.id) AS hasBill
     ${buildSource(filter)}
       AND ${joinConditions([cursor && sql`(date, maintenanceEntries.id) < (${cursor.date}, ${cursor.id})`])}
-    ORDER BY date DESC, maintenanceEntries.id DESC LIMIT ${limit}`);
+    ORDER BY date DESC, maintenanceEntries.id DESC ${buildLimitClause(limit)}`);
   return buildPage(entries, limit, ({ date, id }) => ({ date, id }));
 }
 
@@ -76,7 +76,7 @@ export async function listUpcomingServices(deps, { houseId, applianceId, endDate
       (SELECT name FROM contacts WHERE id = contactId) AS vendorName,
       EXISTS (SELECT 1 FROM amcs WHERE ${coverCondition}) AS isUnderAmc
     ${buildSource({ houseId, applianceId })} AND ${OPEN_CONDITION} AND nextServiceDate <= ${endDate}
-    ORDER BY nextServiceDate LIMIT ${limit}`);
+    ORDER BY nextServiceDate ${buildLimitClause(limit)}`);
   return entries.map((entry) => ({
     ...entry,
     kind: 'Service',

@@ -1,7 +1,7 @@
 // Reads stock moves: a material's history, its rates, and totals for a date range.
 import sql from 'sql-template-tag';
 import { MAX_DATE, MIN_DATE, PAGE_SIZE } from '../../../constants/limits';
-import { buildPage, joinConditions } from '../../../services/database/queries';
+import { buildLimitClause, buildPage, joinConditions } from '../../../services/database/queries';
 import { readSnapshot } from '../../../services/database/transactions';
 import { calculateRatePaise, fromThousandths } from '../../../utils/quantities';
 import { COST_PAISE, SUPPLIER_ID } from './deliveryFragments';
@@ -21,7 +21,7 @@ export function listStockMoves(deps, { materialId, cursor, limit = PAGE_SIZE }) 
       SELECT stockMoves.id, kind, date, quantityThousandths, note, ${COST_PAISE} AS costPaise,
         (SELECT name FROM contacts WHERE id = ${SUPPLIER_ID}) AS supplierName
       FROM stockMoves JOIN materials ON materials.id = materialId
-      WHERE ${condition} ORDER BY date DESC, stockMoves.id DESC LIMIT ${limit}`);
+      WHERE ${condition} ORDER BY date DESC, stockMoves.id DESC ${buildLimitClause(limit)}`);
     let balanceThousandths = await deps.database.getValue(sql`
       SELECT sum(quantityThousandths) FROM stockMoves WHERE ${condition}`);
     const rows = storedRows.map(({ quantityThousandths, ...row }) => {

@@ -3,7 +3,13 @@
 import sql, { join, raw } from 'sql-template-tag';
 import { PAGE_SIZE } from '../../../constants/limits';
 import { ATTACHMENT_COLUMNS } from '../../../services/attachments/attachments';
-import { buildPage, buildSearchCondition, buildValueList, joinConditions } from '../../../services/database/queries';
+import {
+  buildLimitClause,
+  buildPage,
+  buildSearchCondition,
+  buildValueList,
+  joinConditions,
+} from '../../../services/database/queries';
 import { readSnapshot } from '../../../services/database/transactions';
 import { RecordNotFoundError } from '../../../utils/errors';
 
@@ -48,7 +54,9 @@ export function buildPhotoCondition({ houseId, stage, room, isConcealed, query, 
 export async function listPhotos(deps, { cursor, limit = PAGE_SIZE, ...filter }) {
   const { orderBy, getSortKey, buildCursorCondition } = buildTraversal(filter, 1);
   const condition = joinConditions([buildPhotoCondition(filter), cursor && buildCursorCondition(cursor)]);
-  const rows = await deps.database.getAll(sql`${PHOTO_SELECT} WHERE ${condition} ORDER BY ${orderBy} LIMIT ${limit}`);
+  const rows = await deps.database.getAll(
+    sql`${PHOTO_SELECT} WHERE ${condition} ORDER BY ${orderBy} ${buildLimitClause(limit)}`,
+  );
   return buildPage(rows, limit, getSortKey);
 }
 

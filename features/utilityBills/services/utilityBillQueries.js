@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import { MAX_DATE, PAGE_SIZE } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
-import { buildPage, joinConditions } from '../../../services/database/queries';
+import { buildLimitClause, buildPage, joinConditions } from '../../../services/database/queries';
 import { groupBy, sumBy } from '../../../utils/collections';
 import { NO_LIMIT, buildHomeSource } from '../../houses/services/homeScope';
 import { UTILITY_TYPES } from '../constants';
@@ -35,7 +35,7 @@ export async function listUtilityBills(deps, { cursor, limit = PAGE_SIZE, ...fil
       unitsThousandths / 1000.0 AS units, dueDate, paidDate, ${UNPAID_CONDITION} AS isUnpaid,
       EXISTS (SELECT 1 FROM attachments WHERE utilityBillId = utilityBills.id) AS hasReceipt
     ${buildSource(filter)} AND ${joinConditions([cursorCondition])}
-    ORDER BY ${UNPAID_CONDITION} DESC, dueDate DESC, utilityBills.id DESC LIMIT ${limit}`);
+    ORDER BY ${UNPAID_CONDITION} DESC, dueDate DESC, utilityBills.id DESC ${buildLimitClause(limit)}`);
   return buildPage(bills, limit, ({ isUnpaid, dueDate, id }) => ({ isUnpaid, dueDate, id }));
 }
 
@@ -43,7 +43,7 @@ export async function listUtilityBills(deps, { cursor, limit = PAGE_SIZE, ...fil
 export async function listUnpaidBills(deps, { houseId, endDate = MAX_DATE, limit = NO_LIMIT } = {}) {
   const bills = await deps.database.getAll(sql`
     SELECT utilityBills.id, houseId, houses.name AS houseName, type, ${CONNECTION_LABEL} AS label, amountPaise, dueDate
-    ${buildSource({ houseId })} AND ${UNPAID_CONDITION} AND dueDate <= ${endDate} ORDER BY dueDate LIMIT ${limit}`);
+    ${buildSource({ houseId })} AND ${UNPAID_CONDITION} AND dueDate <= ${endDate} ORDER BY dueDate ${buildLimitClause(limit)}`);
   return bills.map(toUpcomingBill);
 }
 

@@ -28,6 +28,7 @@ CREATE TABLE expenses (
 ) STRICT;
 CREATE INDEX expenses_date ON expenses (houseId, date, groupId, category, amountPaise);
 CREATE INDEX expenses_category ON expenses (houseId, category, amountPaise);
+CREATE INDEX expenses_laterParts ON expenses (groupId) WHERE id <> groupId;
 CREATE INDEX expenses_contactId ON expenses (contactId, houseId, date, groupId, amountPaise) WHERE contactId IS NOT NULL;
 CREATE INDEX expenses_scheduleId ON expenses (scheduleId, groupId, date, installmentId, isAdvance, mode, amountPaise)
   WHERE scheduleId IS NOT NULL;

@@ -3,7 +3,13 @@
 import sql, { join, raw } from 'sql-template-tag';
 import { PAGE_SIZE } from '../../../constants/limits';
 import { ATTACHMENT_COLUMNS } from '../../../services/attachments/attachments';
-import { buildPage, buildSearchCondition, buildValueList, joinConditions } from '../../../services/database/queries';
+import {
+  buildLimitClause,
+  buildPage,
+  buildSearchCondition,
+  buildValueList,
+  joinConditions,
+} from '../../../services/database/queries';
 import { readSnapshot } from '../../../services/database/transactions';
 import { RecordNotFoundError } from '../../../utils/errors';
 
@@ -48,8 +54,29 @@ export function buildPhotoCondition({ houseId, stage, room, isConcealed, query, 
 export async function listPhotos(deps, { cursor, limit = PAGE_SIZE, ...filter }) {
   const { orderBy, getSortKey, buildCursorCondition } = buildTraversal(filter, 1);
   const condition = joinConditions([buildPhotoCondition(filter), cursor && buildCursorCondition(cursor)]);
-  const rows = await deps.database.getAll(sql`${PHOTO_SELECT} WHERE ${condition} ORDER BY ${orderBy} LIMIT ${limit}`);
+  const rows = await deps.database.getAll(
+    sql`${PHOTO_SELECT} WHERE ${condition} ORDER BY ${orderBy} ${buildLimitClause(limit)}`,
+  );
   return buildPage(rows, limit, getSortKey);
+}
+
+/**
+ * Like listPhotos, with the sectionKey (date, or room of concealed work) and indexInSection of each photo. The index
+ * counts from the start of the list, so a photo keeps its cell of the grid when earlier pages are dropped.
+ */
+export async function listGridPhotos(deps, { cursor, ...filter }) {
+  const page = await listPhotos(deps, { ...filter, cursor: cursor?.sortKey });
+  let position = cursor?.position;
+  const rows = page.rows.map((photo) => {
+    const sectionKey = filter.isConcealed ? photo.room : photo.date;
+    // Rooms are ordered without regard to case.
+    const isSameSection = sectionKey.toLowerCase() === position?.sectionKey.toLowerCase();
+    position = isSameSection
+      ? { ...position, indexInSection: position.indexInSection + 1 }
+      : { sectionKey, indexInSection: 0 };
+    return { ...photo, ...position };
+  });
+  return { rows, nextCursor: page.nextCursor && { sortKey: page.nextCursor, position } };
 }
 
 /**

@@ -20,3 +20,5 @@ export const JPEG_QUALITY = 0.8;
 export const MAX_GALLERY_SELECTION_COUNT = 20;
 
 export const PAGE_SIZE = 50;
+// A row limit that selects everything, in SQL and in Array.prototype.slice.
+export const NO_LIMIT = 2 ** 31 - 1;

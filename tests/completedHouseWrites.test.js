@@ -28,7 +28,7 @@ const EXEMPT_SERVICES = {
   owedAmounts: 'recordPayment setInstallmentDueDate settleSchedule',
   houses: 'createHouse updateHouse completeHouse deleteHouse',
   contacts: 'createContact updateContact setContactArchived deleteContact mergeContacts',
-  documents: `documentRecord insertDocument importDocument createScannedDocument updateDocument deleteDocument
+  documents: `documentRecord insertDocument importDocument createScannedDocument deleteDocument
     retryTextExtraction extractPendingDocuments`,
   estimates: 'createEstimate updateEstimate deleteEstimate',
   homeRecords: `maintenanceRecord createMaintenanceEntry dismissNextService amcRecord createAmc dismissAmcRenewal

@@ -20,3 +20,11 @@ export function groupBy(items, getKey) {
 export function findOption(options, key) {
   return options.find((option) => option.key === key);
 }
+
+/** Returns a copy of items in ascending order of the string getKey(item). Equal keys keep their order. */
+export function sortByKey(items, getKey) {
+  return items
+    .map((item, index) => ({ item, index, key: getKey(item) }))
+    .sort((left, right) => (left.key === right.key ? left.index - right.index : left.key < right.key ? -1 : 1))
+    .map(({ item }) => item);
+}

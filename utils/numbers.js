@@ -49,3 +49,8 @@ export function formatByteCount(byteCount) {
   if (byteCount >= 1024 ** 2) return `${formatNumber(byteCount / 1024 ** 2, 1)} MB`;
   return `${formatNumber(Math.ceil(byteCount / 1024))} KB`;
 }
+
+/** Returns the value of a number field, or fallback while the field is empty or holds text that does not parse. */
+export function getFieldNumber(value, fallback = 0) {
+  return typeof value === 'number' ? value : fallback;
+}

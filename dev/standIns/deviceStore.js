@@ -30,7 +30,7 @@ export function logDeviceEvent(type, detail) {
 }
 
 /** A negative durationMs sets the wall clock back and leaves the monotonic clock unchanged. */
-export function advanceClock(durationMs) {
+function advanceClock(durationMs) {
   useDeviceStore.setState(({ clockOffsetMs, monotonicOffsetMs }) => ({
     clockOffsetMs: clockOffsetMs + durationMs,
     monotonicOffsetMs: monotonicOffsetMs + Math.max(durationMs, 0),

@@ -13,7 +13,7 @@ export async function readBlob(uri) {
   return blob;
 }
 
-export async function writeBlob(uri, blob) {
+async function writeBlob(uri, blob) {
   assertDiskNotFull();
   await set(uri, blob, blobStore);
 }

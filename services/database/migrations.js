@@ -7,7 +7,7 @@ import { runAtomically } from './transactions';
 // The SQL script at index n migrates the schema from version n to version n + 1.
 export const MIGRATIONS = [INITIAL_SCHEMA];
 
-export function getSchemaVersion(database) {
+function getSchemaVersion(database) {
   return database.getValue(sql`PRAGMA user_version`);
 }
 

@@ -2,7 +2,7 @@
 import sql, { join } from 'sql-template-tag';
 import { quoteIdentifier } from './records';
 
-function listForeignKeys(deps) {
+export function listForeignKeys(deps) {
   return deps.database.getAll(sql`
     SELECT tables.name AS childTable, keys."from" AS childColumn, keys."table" AS parentTable,
       coalesce(keys."to", 'id') AS parentColumn, keys.on_delete = 'CASCADE' AS isCascading

@@ -51,7 +51,7 @@ const findHosts = (predicate) =>
 const measuredViews = new WeakSet();
 
 /** Runs pending queries and reports a layout to new views, until no view is added or removed. */
-export async function waitForStableTree() {
+async function waitForStableTree() {
   let views = [];
   let previousViews;
   do {

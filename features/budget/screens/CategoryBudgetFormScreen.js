@@ -2,16 +2,14 @@
 import { useWatch } from 'react-hook-form';
 import MoneyField from '../../../components/forms/MoneyField';
 import RecordForm from '../../../components/forms/RecordForm';
+import { getFieldNumber } from '../../../utils/numbers';
 import { EXPENSE_CATEGORIES } from '../../expenses/constants';
 import useHouse from '../../houses/hooks/useHouse';
 import PlanGapNotice from '../components/PlanGapNotice';
 import { categoryBudgetsSchema, getCategoryBudgets, saveCategoryBudgets } from '../services/categoryBudgetService';
 
 function TypedPlanGap({ budgetPaise }) {
-  const plannedPaise = Object.values(useWatch()).reduce(
-    (sum, value) => sum + (typeof value === 'number' ? value : 0),
-    0,
-  );
+  const plannedPaise = Object.values(useWatch()).reduce((sum, value) => sum + getFieldNumber(value), 0);
   return <PlanGapNotice plannedPaise={plannedPaise} budgetPaise={budgetPaise} />;
 }
 

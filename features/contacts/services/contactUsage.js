@@ -2,21 +2,21 @@
 import sql, { empty } from 'sql-template-tag';
 import { joinConditions } from '../../../services/database/queries';
 import { quoteIdentifier } from '../../../services/database/records';
+import { listForeignKeys } from '../../../services/database/references';
 
 /**
  * Resolves to a condition that holds for a row of `contacts` that no record refers to.
  * @param filtersByTable Maps a table name to an `AND …` clause that limits which of its rows, `referrers`, count.
  */
 export async function buildUnusedContactCondition(deps, filtersByTable = {}) {
-  const references = await deps.database.getAll(sql`
-    SELECT tables.name AS tableName, foreignKeys."from" AS columnName
-    FROM sqlite_schema AS tables, pragma_foreign_key_list(tables.name) AS foreignKeys
-    WHERE tables.type = 'table' AND foreignKeys."table" = 'contacts' AND tables.name <> 'importedContacts'`);
+  const references = (await listForeignKeys(deps)).filter(
+    ({ parentTable, childTable }) => parentTable === 'contacts' && childTable !== 'importedContacts',
+  );
   return joinConditions(
     references.map(
-      ({ tableName, columnName }) => sql`NOT EXISTS (
-        SELECT 1 FROM ${quoteIdentifier(tableName)} AS referrers
-        WHERE referrers.${quoteIdentifier(columnName)} = contacts.id ${filtersByTable[tableName] ?? empty})`,
+      ({ childTable, childColumn }) => sql`NOT EXISTS (
+        SELECT 1 FROM ${quoteIdentifier(childTable)} AS referrers
+        WHERE referrers.${quoteIdentifier(childColumn)} = contacts.id ${filtersByTable[childTable] ?? empty})`,
     ),
   );
 }

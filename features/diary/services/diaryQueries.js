@@ -1,15 +1,13 @@
 // Reads of the diary. An entry is `{ id, houseId, date, weather, workers, workDone, visitors, issues, crews, photoIds,
 // voiceNoteCount }`, and a crew is `{ id, trade, workers, ratePaise, wagePaise, contactId, purchaseId }`.
 import sql, { raw } from 'sql-template-tag';
-import { PAGE_SIZE } from '../../../constants/limits';
+import { NO_LIMIT, PAGE_SIZE } from '../../../constants/limits';
 import { ATTACHMENT_COLUMNS } from '../../../services/attachments/attachments';
 import { buildLimitClause, buildPage, buildSearchCondition, joinConditions } from '../../../services/database/queries';
 import { readSnapshot } from '../../../services/database/transactions';
 import { RecordNotFoundError } from '../../../utils/errors';
 import { listPhotoAttachments } from '../../photos/services/photoQueries';
 import { THOUSANDTHS_PER_WORKER } from '../constants';
-
-const NO_LIMIT = -1;
 
 export const WORKER_COUNT = raw(`workerThousandths / ${THOUSANDTHS_PER_WORKER}.0`);
 

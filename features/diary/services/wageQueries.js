@@ -28,7 +28,7 @@ export async function listUnsettledWages(deps, houseId) {
 }
 
 /** Lists the payee's unsettled crews up to endDate, oldest first. */
-export function listUnsettledCrews(deps, { houseId, contactId, endDate }) {
+function listUnsettledCrews(deps, { houseId, contactId, endDate }) {
   return deps.database.getAll(sql`
     SELECT crews.id, diaryId, date, trade, crews.${WORKER_COUNT} AS workers, ratePaise, wagePaise
     FROM diaryCrews AS crews CROSS JOIN diaryEntries ON diaryEntries.id = diaryId

@@ -27,7 +27,6 @@ export const documentRecord = defineHouseRecord({
   searchFields: ['title'],
 });
 
-export const updateDocument = documentRecord.update;
 export const deleteDocument = documentRecord.remove;
 
 /**

@@ -14,7 +14,7 @@ import {
 import { createFakePdfSession, importFakePdf, writeFakePdf } from '../../../tests/support/testDocuments';
 import { createHouse } from '../../houses/services/houseService';
 import { getDocumentSummary, searchDocuments } from './documentQueries';
-import { deleteDocument, describeFileName, importDocument, updateDocument } from './documentService';
+import { deleteDocument, describeFileName, documentRecord, importDocument } from './documentService';
 import { assertBelowPageLimit, createScannedDocument, printScan, scanSchema } from './scanService';
 import { extractPendingDocuments } from './textExtraction';
 
@@ -50,8 +50,8 @@ it('imports, edits and deletes a document of a completed house, with its file an
   await extractPendingDocuments(deps, (work) => work(session));
   expect(await listMissingKeys()).toEqual(['SaleDeed', 'Chitta', 'EC', 'ApprovedPlan']);
 
-  await expect(updateDocument(deps, id, { title: ' ' })).rejects.toMatchObject({ field: 'title' });
-  await updateDocument(deps, id, { title: 'Village extract', type: 'Chitta' });
+  await expect(documentRecord.update(deps, id, { title: ' ' })).rejects.toMatchObject({ field: 'title' });
+  await documentRecord.update(deps, id, { title: 'Village extract', type: 'Chitta' });
   expect((await searchDocuments(deps, { query: 'village second' })).rows).toMatchObject([{ id, pageCount: 2 }]);
   expect((await searchDocuments(deps, { query: 'patta' })).rows).toEqual([]);
   expect(await listMissingKeys()).toEqual(['SaleDeed', 'Patta', 'EC', 'ApprovedPlan']);

@@ -13,11 +13,10 @@ import useFormField from '../../../components/forms/useFormField';
 import { SIZES } from '../../../constants/theme';
 import { findOption } from '../../../utils/collections';
 import { formatAmount, formatRupees } from '../../../utils/money';
+import { getFieldNumber } from '../../../utils/numbers';
 import { GST_RATES } from '../constants';
 import { calculateGst } from '../services/gst';
 import GstModeControl from './GstModeControl';
-
-const toPaise = (value) => (typeof value === 'number' ? value : null);
 
 /** @param props.prefix The path of one part of a split bill, such as `parts.0.`. */
 export default function GstField({ prefix = '' }) {
@@ -30,9 +29,9 @@ export default function GstField({ prefix = '' }) {
   const { value: gstRate, isReadOnly } = rateField;
 
   const { totalPaise, gstPaise, preTaxPaise } = calculateGst({
-    amountPaise: toPaise(amountValue) ?? 0,
+    amountPaise: getFieldNumber(amountValue),
     gstRate,
-    gstPaise: toPaise(gstValue),
+    gstPaise: getFieldNumber(gstValue, null),
     isGstExtra,
   });
   const rateOptions = findOption(GST_RATES, gstRate)

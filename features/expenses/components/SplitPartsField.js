@@ -9,13 +9,14 @@ import MoneyField from '../../../components/forms/MoneyField';
 import { useRecordForm } from '../../../components/forms/RecordFormContext';
 import SelectField from '../../../components/forms/SelectField';
 import { formatRupees } from '../../../utils/money';
+import { getFieldNumber } from '../../../utils/numbers';
 import { EXPENSE_CATEGORIES } from '../constants';
 import GstField from './GstField';
 import GstModeControl from './GstModeControl';
 
 const MIN_PART_COUNT = 2;
 
-const toPaise = (value) => (typeof value === 'number' ? Math.abs(value) : 0);
+const toPaise = (value) => Math.abs(getFieldNumber(value));
 
 function describeUnassigned(unassignedPaise) {
   if (unassignedPaise === 0) return 'Adds up';

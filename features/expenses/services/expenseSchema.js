@@ -20,13 +20,13 @@ const CATEGORY_REQUIRED_MESSAGE = 'Choose a category';
 export const categorySchema = buildOptionSchema(EXPENSE_CATEGORIES, CATEGORY_REQUIRED_MESSAGE);
 export const paymentModeSchema = buildOptionSchema(PAYMENT_MODES, 'Choose how it was paid');
 
-export const GST_SHAPE = {
+const GST_SHAPE = {
   gstRate: buildNumberSchema({ max: 100, isZeroAllowed: true, decimalCount: 2 }),
   gstPaise: buildMoneySchema({ isZeroAllowed: true, isNegativeAllowed: true }).nullable(),
 };
 
 /** Adds an issue to context if the GST of bill exceeds its amount, or takes its total over the limit. */
-export function checkGst(bill, context, parentPath = []) {
+function checkGst(bill, context, parentPath = []) {
   const addIssue = (field, message) => context.addIssue({ code: 'custom', path: [...parentPath, field], message });
   const { totalPaise, gstPaise } = calculateGst(bill);
   if (Math.abs(gstPaise) > Math.abs(bill.amountPaise)) addIssue('gstPaise', 'GST cannot be more than the amount');

@@ -1,6 +1,7 @@
 // GST arithmetic.
 import { sumBy } from '../../../utils/collections';
 import { scalePaise } from '../../../utils/money';
+import { getFieldNumber } from '../../../utils/numbers';
 
 /**
  * Returns `{ totalPaise, gstPaise, preTaxPaise }`, each with the sign of amountPaise.
@@ -28,12 +29,11 @@ export function toGstFormValues(row) {
 
 /** Returns the signed total of bill, with GST. While a form is being filled, an amount that is no number counts as 0. */
 export function getBillTotalPaise(bill) {
-  const toPaise = (value) => (typeof value === 'number' ? Math.abs(value) : null);
   const totals = (bill.parts.length > 0 ? bill.parts : [bill]).map(({ amountPaise, gstRate, gstPaise }) =>
     calculateGst({
-      amountPaise: toPaise(amountPaise) ?? 0,
+      amountPaise: Math.abs(getFieldNumber(amountPaise)),
       gstRate,
-      gstPaise: toPaise(gstPaise),
+      gstPaise: getFieldNumber(gstPaise, null),
       isGstExtra: bill.isGstExtra,
     }),
   );

@@ -4,10 +4,9 @@
 // items that are due up to endDate, by date: `{ kind, id, houseId, houseName, date, title, icon, route }`.
 // kind, id and date together identify an item, and route is the `{ name, params }` of its record.
 import sql from 'sql-template-tag';
+import { NO_LIMIT } from '../../../constants/limits';
 import { joinConditions } from '../../../services/database/queries';
 import { quoteIdentifier } from '../../../services/database/records';
-
-export const NO_LIMIT = 2 ** 31 - 1;
 
 /** Returns a FROM source: the rows of table with their house, for houseId or, without it, every Completed house. */
 export function buildHomeSource(table, houseId) {

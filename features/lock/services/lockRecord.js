@@ -6,13 +6,17 @@ import { joinUri } from '../../../utils/paths';
 const RECORD_KEY = 'plinthbook.lock';
 const MARKER_FILE_NAME = 'lock-marker';
 
-const lockRecordSchema = z.object({
-  passcodeHash: z.object({ salt: z.string(), iterationCount: z.int(), digest: z.string(), digitCount: z.int() }),
-  isBiometricsEnabled: z.boolean(),
-  failedAttemptCount: z.int(),
-  // The wall-clock time at which the retry delay ends.
-  retryTimeMs: z.number().nullable(),
-});
+// The schema is built here, so that a launch without a lock does not evaluate zod.
+function parseLockRecord(record) {
+  const schema = z.object({
+    passcodeHash: z.object({ salt: z.string(), iterationCount: z.int(), digest: z.string(), digitCount: z.int() }),
+    isBiometricsEnabled: z.boolean(),
+    failedAttemptCount: z.int(),
+    // The wall-clock time at which the retry delay ends.
+    retryTimeMs: z.number().nullable(),
+  });
+  return schema.parse(record);
+}
 
 function getMarkerUri(deps) {
   return joinUri(deps.files.documentDirectoryUri, MARKER_FILE_NAME);
@@ -30,11 +34,11 @@ export async function readLockRecord(deps) {
     return null;
   }
   const recordJson = await deps.secureStore.getItem(RECORD_KEY);
-  return recordJson === null ? null : lockRecordSchema.parse(JSON.parse(recordJson));
+  return recordJson === null ? null : parseLockRecord(JSON.parse(recordJson));
 }
 
 export function writeLockRecord(deps, record) {
-  return deps.secureStore.setItem(RECORD_KEY, JSON.stringify(lockRecordSchema.parse(record)));
+  return deps.secureStore.setItem(RECORD_KEY, JSON.stringify(parseLockRecord(record)));
 }
 
 /** The marker is written last, so an interruption cannot activate the record of an earlier installation. */

@@ -1,7 +1,7 @@
 // Reads and writes annual maintenance contracts.
 import sql from 'sql-template-tag';
 import { z } from 'zod';
-import { MAX_DATE } from '../../../constants/limits';
+import { MAX_DATE, NO_LIMIT } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
 import { buildLimitClause, joinConditions } from '../../../services/database/queries';
 import { getRecord } from '../../../services/database/records';
@@ -16,7 +16,7 @@ import {
   idSchema,
   noteSchema,
 } from '../../../utils/validation';
-import { NO_LIMIT, buildHomeSource } from '../../houses/services/homeScope';
+import { buildHomeSource } from '../../houses/services/homeScope';
 import { assertHouseCompleted } from '../../houses/services/houseGuards';
 import { defineHouseRecord } from '../../houses/services/houseRecords';
 import { MAINTENANCE_CATEGORIES } from '../constants';

@@ -1,9 +1,9 @@
 // Lists and totals of maintenance entries. A filter is `{ houseId, category, applianceId, startDate, endDate, query }`.
 import sql from 'sql-template-tag';
-import { MAX_DATE, PAGE_SIZE } from '../../../constants/limits';
+import { MAX_DATE, NO_LIMIT, PAGE_SIZE } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
 import { buildLimitClause, buildPage, buildSearchCondition, joinConditions } from '../../../services/database/queries';
-import { NO_LIMIT, buildHomeSource } from '../../houses/services/homeScope';
+import { buildHomeSource } from '../../houses/services/homeScope';
 import { buildAmcCoverCondition } from './coverage';
 import { APPLIANCE_NAME, describeSubject, getCategory } from './subjects';
 
@@ -21,7 +21,7 @@ const OPEN_CONDITION = sql`nextServiceDate IS NOT NULL AND successorId IS NULL A
 
 /** A word matches the category, the note, the appliance or the vendor. */
 function buildWordCondition(word) {
-  return sql`instr(maintenanceEntries.searchText, ${word})
+  return sql`instr(maintenanceEntries.searchText, ${word}) OR instr(lower(deletedApplianceName), ${word})
     OR applianceId IN (SELECT id FROM appliances WHERE instr(searchText, ${word}))
     OR contactId IN (SELECT id FROM contacts WHERE instr(searchText, ${word}))`;
 }

@@ -3,7 +3,7 @@ import { formatRupees } from '../../../utils/money';
 import { formatCount, formatNumber } from '../../../utils/numbers';
 import { MOVE_KINDS, SINGULAR_UNITS } from '../constants';
 
-export const getSingularUnit = (unit) => SINGULAR_UNITS.get(unit) ?? unit;
+const getSingularUnit = (unit) => SINGULAR_UNITS.get(unit) ?? unit;
 export const getUnitLabel = (quantity, unit) => (Math.abs(quantity) === 1 ? getSingularUnit(unit) : unit);
 export const formatQuantityNumber = (quantity) => formatNumber(quantity, 3);
 

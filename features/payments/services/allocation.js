@@ -1,13 +1,5 @@
 // Derives the amounts of a schedule and the state of each installment from its payments.
-import { sumBy } from '../../../utils/collections';
-
-/** Returns a copy of items in ascending order of the string getKey(item). Equal keys keep their order. */
-export function sortByKey(items, getKey) {
-  return items
-    .map((item, index) => ({ item, index, key: getKey(item) }))
-    .sort((left, right) => (left.key === right.key ? left.index - right.index : left.key < right.key ? -1 : 1))
-    .map(({ item }) => item);
-}
+import { sortByKey, sumBy } from '../../../utils/collections';
 
 // The members are named because spreading thousands of rows is several times slower.
 function toUnpaidInstallment({ id, label, amountPaise, dueDate, purchaseDate, parts }) {

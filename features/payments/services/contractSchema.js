@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { MAX_QUANTITY } from '../../../constants/limits';
 import { formatRupees } from '../../../utils/money';
-import { formatNumber } from '../../../utils/numbers';
+import { formatNumber, getFieldNumber } from '../../../utils/numbers';
 import { calculatePricePaise } from '../../../utils/quantities';
 import { buildMoneySchema, buildNumberSchema, dateSchema, idSchema, shortTextSchema } from '../../../utils/validation';
 import { categorySchema, paymentModeSchema } from '../../expenses/services/expenseSchema';
@@ -68,16 +68,18 @@ export const newContractSchema = z
   });
 
 // While a form is being filled, an amount is null or text that does not parse.
-const toPaise = (value) => (typeof value === 'number' ? value : 0);
 
 /** Returns what the installments can divide: the total with its adjustments, less the advance. */
 export function getSchedulablePaise({ totalPaise, advancePaise, adjustmentPaise = 0 }) {
-  return Math.max(0, toPaise(totalPaise) + adjustmentPaise - toPaise(advancePaise));
+  return Math.max(0, getFieldNumber(totalPaise) + adjustmentPaise - getFieldNumber(advancePaise));
 }
 
 /** Returns the amount that no installment covers, which is negative if they add up to too much. */
 export function getUnscheduledPaise(contract) {
-  return contract.installments.reduce((rest, row) => rest - toPaise(row.amountPaise), getSchedulablePaise(contract));
+  return contract.installments.reduce(
+    (rest, row) => rest - getFieldNumber(row.amountPaise),
+    getSchedulablePaise(contract),
+  );
 }
 
 /** Returns the amount by which the installments are too much, beyond contract.trimmedPaise, or 0. */

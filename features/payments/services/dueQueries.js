@@ -1,11 +1,10 @@
 // What is owed, and by when.
 import sql from 'sql-template-tag';
 import { MAX_DATE } from '../../../constants/limits';
-import { groupBy, sumBy } from '../../../utils/collections';
+import { groupBy, sortByKey, sumBy } from '../../../utils/collections';
 import { addCalendarDays, getToday } from '../../../utils/dates';
 import { SCHEDULE_BALANCE } from '../../expenses/services/scheduleLinks';
 import { DUE_WINDOW_DAY_COUNT } from '../constants';
-import { sortByKey } from './allocation';
 import { listOwedParts } from './paymentSplit';
 import { describeInstallment } from './paymentText';
 import { listSchedules } from './scheduleQueries';

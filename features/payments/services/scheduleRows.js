@@ -1,11 +1,10 @@
 // The rows of a schedule's page.
-import { findOption, sumBy } from '../../../utils/collections';
+import { findOption, sortByKey, sumBy } from '../../../utils/collections';
 import { formatDate } from '../../../utils/dates';
 import { formatRupees } from '../../../utils/money';
 import { formatCount } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 import { PAYMENT_MODES } from '../../expenses/constants';
-import { sortByKey } from './allocation';
 import { describeAdjustment, describeInstallment, describePayment } from './paymentText';
 
 const sortNewestFirst = (records) => sortByKey(records, ({ date, id }) => date + id).reverse();

@@ -1,11 +1,10 @@
 // The account of a vendor in one house: its summary and its dated statement.
 import sql from 'sql-template-tag';
 import { readSnapshot } from '../../../services/database/transactions';
-import { groupBy, sumBy } from '../../../utils/collections';
+import { groupBy, sortByKey, sumBy } from '../../../utils/collections';
 import { getToday } from '../../../utils/dates';
 import { getContact, listContacts } from '../../contacts/services/contactService';
 import { listScheduleBalances } from '../../expenses/services/scheduleLinks';
-import { sortByKey } from './allocation';
 import { describeAdjustment, describeCategories, describeInstallment, describePayment } from './paymentText';
 import { listSchedules } from './scheduleQueries';
 

@@ -5,13 +5,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import Icon from '../../../components/common/Icon';
+import { buildSliderProps } from '../../../components/common/sliderProps';
 import { COLORS, RADIUS, SIZES, SPACING } from '../../../constants/theme';
 
 export const INITIAL_PERCENT = 50;
 
 const STEP_PERCENT = 10;
-const STEP_DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const HANDLE_WIDTH = SIZES.touchTarget;
 const DIVIDER_WIDTH = SPACING.xxs;
 
@@ -27,9 +26,8 @@ export default function SliderHandle({ percent, frameWidth }) {
     .onUpdate((event) => percent.set(clamp(((event.absoluteX - dragOriginX.get()) * 100) / frameWidth, 0, 100)))
     .onFinalize(() => scheduleOnRN(setAnnouncedPercent, Math.round(percent.get())));
 
-  function moveByStep(actionName) {
-    if (!STEP_DIRECTIONS[actionName]) return;
-    const nextPercent = clamp(announcedPercent + STEP_DIRECTIONS[actionName] * STEP_PERCENT, 0, 100);
+  function moveByStep(direction) {
+    const nextPercent = clamp(announcedPercent + direction * STEP_PERCENT, 0, 100);
     percent.set(nextPercent);
     setAnnouncedPercent(nextPercent);
   }
@@ -46,17 +44,13 @@ export default function SliderHandle({ percent, frameWidth }) {
       <Animated.View style={[styles.divider, dividerStyle]} />
       <GestureDetector gesture={pan}>
         <Animated.View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label="Comparison slider"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={announcedPercent}
-          aria-valuetext={`${announcedPercent}% of the left photo`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => moveByStep(nativeEvent.actionName)}
-          onKeyDown={({ nativeEvent }) => moveByStep(nativeEvent.key)}
-          tabIndex={0}
+          {...buildSliderProps({
+            label: 'Comparison slider',
+            value: announcedPercent,
+            maxValue: 100,
+            valueText: `${announcedPercent}% of the left photo`,
+            onStep: moveByStep,
+          })}
           style={[styles.handle, handleStyle]}
         >
           <View style={styles.thumb}>

@@ -1,6 +1,6 @@
 // Turns the lists of other features into pages, `{ rows, nextCursor }`.
 import { buildPage } from '../../../services/database/queries';
-import { sortByKey } from '../../payments/services/allocation';
+import { sortByKey } from '../../../utils/collections';
 
 const getSortKey = ({ date, id }) => date + id;
 

@@ -1,5 +1,6 @@
 // One search source per key of RECORD_TYPES. A source resolves to `{ rows, nextCursor }`. It takes deps and a request,
 // `{ query, queryVariants, houseId, houseIds, cursor, limit }`; houseIds is `[houseId]` or, without houseId, every id.
+import { sortByKey } from '../../../utils/collections';
 import { addCalendarDays } from '../../../utils/dates';
 import { buildSearchText, splitSearchWords } from '../../../utils/text';
 import { listAppliances } from '../../appliances/services/applianceService';
@@ -12,7 +13,6 @@ import { listExpenses } from '../../expenses/services/expenseQueries';
 import { describeAmc, listAmcs } from '../../maintenance/services/amcService';
 import { listMaintenanceEntries } from '../../maintenance/services/maintenanceQueries';
 import { buildSubjectSearchText } from '../../maintenance/services/subjects';
-import { sortByKey } from '../../payments/services/allocation';
 import { listPhotos } from '../../photos/services/photoQueries';
 import { filterWarranties, listWarranties } from '../../warranties/services/warrantyQueries';
 import { searchMaterials, searchStockMoves } from './materialSources';

@@ -1,10 +1,10 @@
 // Lists and totals of utility bills. A filter is `{ houseId, type, connectionId }`.
 import sql from 'sql-template-tag';
-import { MAX_DATE, PAGE_SIZE } from '../../../constants/limits';
+import { MAX_DATE, NO_LIMIT, PAGE_SIZE } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
 import { buildLimitClause, buildPage, joinConditions } from '../../../services/database/queries';
 import { groupBy, sumBy } from '../../../utils/collections';
-import { NO_LIMIT, buildHomeSource } from '../../houses/services/homeScope';
+import { buildHomeSource } from '../../houses/services/homeScope';
 import { UTILITY_TYPES } from '../constants';
 import { describeBill } from './connectionService';
 

@@ -1,10 +1,11 @@
 // Lists warranties with their status.
 import sql from 'sql-template-tag';
+import { NO_LIMIT } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
 import { joinConditions } from '../../../services/database/queries';
 import { formatDaySpan, getToday } from '../../../utils/dates';
 import { buildSearchText, joinDetails, splitSearchWords } from '../../../utils/text';
-import { NO_LIMIT, buildHomeSource } from '../../houses/services/homeScope';
+import { buildHomeSource } from '../../houses/services/homeScope';
 import { EXPIRING_SOON_DAY_COUNT } from '../constants';
 
 /** A warranty is good through its end date, on which remainingDayCount is 0. */

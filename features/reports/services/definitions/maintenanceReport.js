@@ -1,11 +1,10 @@
 // The services and AMCs of a completed house, in date order.
-import { sumBy } from '../../../../utils/collections';
+import { NO_LIMIT } from '../../../../constants/limits';
+import { sortByKey, sumBy } from '../../../../utils/collections';
 import { formatRupees } from '../../../../utils/money';
-import { NO_LIMIT } from '../../../houses/services/homeScope';
 import { listAmcs } from '../../../maintenance/services/amcService';
 import { listMaintenanceEntries, listUpcomingServices } from '../../../maintenance/services/maintenanceQueries';
 import { getCategory } from '../../../maintenance/services/subjects';
-import { sortByKey } from '../../../payments/services/allocation';
 import { buildDateColumn, buildLabelColumn, buildMoneyColumn, buildStatusColumn, buildTextColumn } from '../columns';
 
 function getNextServiceStatus({ id, nextServiceDate }, openIds, today) {

@@ -1,9 +1,8 @@
 // The advances and installments of each schedule. Every paid or owed rupee is in exactly one row.
-import { sumBy } from '../../../../utils/collections';
+import { sortByKey, sumBy } from '../../../../utils/collections';
 import { formatDate } from '../../../../utils/dates';
 import { formatRupees } from '../../../../utils/money';
 import { normalizeSearchText } from '../../../../utils/text';
-import { sortByKey } from '../../../payments/services/allocation';
 import { describeInstallment, describePayment } from '../../../payments/services/paymentText';
 import { listSchedules } from '../../../payments/services/scheduleQueries';
 import { buildDateColumn, buildMoneyColumn, buildStatusColumn, buildTextColumn } from '../columns';

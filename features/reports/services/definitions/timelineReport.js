@@ -1,12 +1,11 @@
 // One row for each day that has a diary entry, a payment or a photo.
 import sql from 'sql-template-tag';
-import { groupBy, sumBy } from '../../../../utils/collections';
+import { groupBy, sortByKey, sumBy } from '../../../../utils/collections';
 import { formatRupees } from '../../../../utils/money';
 import { formatNumber } from '../../../../utils/numbers';
 import { WEATHER_OPTIONS } from '../../../diary/constants';
 import { listDiaryDays } from '../../../diary/services/diaryQueries';
 import { EXPENSE_CATEGORIES } from '../../../expenses/constants';
-import { sortByKey } from '../../../payments/services/allocation';
 import { listPhotoDays } from '../../../photos/services/photoSummaries';
 import { MAX_PDF_PHOTO_COUNT } from '../../constants';
 import {

@@ -1,17 +1,12 @@
 const fs = require('node:fs');
-const { AxeBuilder } = require('@axe-core/playwright');
 const JSZip = require('jszip');
+const { expectAccessible } = require('./support/accessibility');
 const { createAppDriver } = require('./support/appDriver');
 const { expect, test } = require('./support/fixtures');
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const toZipFile = (buffer) => ({ name: 'backup.zip', mimeType: 'application/zip', buffer });
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
 
 /** Makes a backup on the open export screen, and resolves to its bytes. */
 async function downloadBackup(app, page, { buttonName = 'Share backup', answer = 'Yes, it is' } = {}) {
@@ -25,10 +20,16 @@ async function downloadBackup(app, page, { buttonName = 'Share backup', answer =
 async function createHouseBackup(app, page) {
   await app.callService('createHouse', { name: 'Backed-up house' });
   await app.navigate('BackupExport');
-  return downloadBackup(app, page);
+  const bytes = await downloadBackup(app, page);
+  await expect(app.getButton(/Backed-up house/)).toBeVisible();
+  return bytes;
 }
 
-test('after export, reinstall and import, all counts match the manifest', async ({ app, page, browser }) => {
+test('acceptance 10: after export, reinstall and import, all counts match the manifest', async ({
+  app,
+  page,
+  browser,
+}) => {
   await app.loadDemoData();
   await app.selectTab('Settings');
   await expect(app.content).toContainText('No backup yet');

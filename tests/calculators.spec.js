@@ -43,7 +43,7 @@ for (const [groupTitle, cases] of Object.entries(CASES_BY_GROUP)) {
   });
 }
 
-test('needs about 8 bags for 1 m³ of M20, and shares the working', async ({ app, page }) => {
+test('acceptance 5: needs about 8 bags for 1 m³ of M20, and shares the working', async ({ app, page }) => {
   await openCalculator(app, 'Concrete');
   await app.selectChip('M20');
   await app.selectChip('cft');
@@ -57,7 +57,10 @@ test('needs about 8 bags for 1 m³ of M20, and shares the working', async ({ app
   expect((await app.listDeviceEvents('share'))[0]).toContain('Bags: 0.28 ÷ 0.0347 = 8.07 bags');
 });
 
-test('shows an EMI of ₹12,668 and 10 yearly rows, with no serious accessibility violation', async ({ app, page }) => {
+test('acceptance 6: shows an EMI of ₹12,668 and 10 yearly rows, with no serious accessibility violation', async ({
+  app,
+  page,
+}) => {
   await openCalculator(app, 'EMI');
   await app.fillInput('Loan amount', '10,00,000');
   await app.fillInput('Yearly rate', '9');

@@ -1,4 +1,4 @@
-const { AxeBuilder } = require('@axe-core/playwright');
+const { expectAccessible } = require('./support/accessibility');
 const { expect, test } = require('./support/fixtures');
 
 const SHEET = [
@@ -15,11 +15,6 @@ let houseId;
 
 const chooseSheet = (app, content) =>
   app.chooseFiles('Choose a CSV file', { name: 'accounts.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
 
 async function pickMapping(app, rowName, optionName) {
   await app.pressButton(rowName);

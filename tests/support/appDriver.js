@@ -32,6 +32,8 @@ exports.createAppDriver = function createAppDriver(page) {
         printHtml(context, html, paperSize),
       );
       await printBinding;
+      // Playwright starts to intercept file choosers some time after the first listener is added.
+      page.on('filechooser', () => undefined);
       await page.addInitScript((timeMs) => {
         if (window !== window.top) return;
         localStorage.simulatedDevice ??= JSON.stringify({ clockOffsetMs: timeMs - Date.now() });

@@ -23,6 +23,8 @@ const nodeConfig = {
 
 module.exports = {
   testTimeout: 120000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeConfig,

@@ -1,7 +1,7 @@
 // Lists the expenses of route.params.houseId. The total, the chart and the list follow the filters.
-import { useState } from 'react';
 import RecordList from '../../../components/common/RecordList';
 import { ROUTES } from '../../../constants/routes';
+import useListFilter from '../../../hooks/useListFilter';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import useToday from '../../../hooks/useToday';
@@ -25,9 +25,7 @@ export default function ExpenseListScreen({ navigation, route }) {
   const { houseId, category = null, contactId = null } = route.params;
   const { houseName, isCompleted } = useHouse(houseId);
   const today = useToday();
-  // A null query hides the search box.
-  const [filter, setFilter] = useState({ query: null, category, dateRange: ALL_DATES, contactId });
-  const updateFilter = (changes) => setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
+  const { filter, updateFilter, toggleSearch } = useListFilter({ category, dateRange: ALL_DATES, contactId });
 
   const { startDate, endDate } = filter.dateRange;
   const conditions = {
@@ -55,7 +53,7 @@ export default function ExpenseListScreen({ navigation, route }) {
         {
           icon: 'search-outline',
           label: 'Search expenses',
-          onPress: () => updateFilter({ query: filter.query === null ? '' : null }),
+          onPress: toggleSearch,
         },
         !isCompleted && {
           icon: 'download-outline',

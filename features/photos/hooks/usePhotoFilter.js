@@ -1,14 +1,13 @@
 // The filter state of a photo grid.
-import { useState } from 'react';
+import useListFilter from '../../../hooks/useListFilter';
 
 /** Returns `{ filter, updateFilter, searchAction }`. A null filter.query hides the search box; searchAction toggles it. */
 export default function usePhotoFilter({ houseId, stage = null, isConcealed = false }) {
-  const [filter, setFilter] = useState({ houseId, stage, isConcealed, room: null, query: null });
-  const updateFilter = (changes) => setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
+  const { filter, updateFilter, toggleSearch } = useListFilter({ houseId, stage, isConcealed, room: null });
   const searchAction = {
     icon: 'search-outline',
     label: 'Search photos',
-    onPress: () => updateFilter({ query: filter.query === null ? '' : null }),
+    onPress: toggleSearch,
   };
   return { filter, updateFilter, searchAction };
 }

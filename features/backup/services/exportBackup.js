@@ -10,14 +10,14 @@ import { AppError } from '../../../utils/errors';
 import { assertFreeSpace } from '../../../utils/freeSpace';
 import { formatNumber } from '../../../utils/numbers';
 import { BACKUP_FORMAT, MANIFEST_PATH, MEDIA_PATH_PREFIX, TABLE_PATH_PREFIX, TABLE_PATH_SUFFIX } from '../constants';
-import { openBackupArchive, verifyEntry } from './backupArchive';
+import { verifyEntry } from './backupArchive';
 import { InvalidBackupError, assertCountMatches } from './backupErrors';
 import { countTableRows, listBackupAttachments, listBackupTables, listMediaPaths } from './backupTables';
 import { runBackupTask } from './backupTask';
 import { sumCounts } from './manifest';
 import { createTableReader } from './tableDump';
 import { removeTemporaryFile } from './temporaryFiles';
-import { writeZipFile } from './zipFiles';
+import { readZipFile, writeZipFile } from './zipFiles';
 
 /** Resolves to `{ mediaFiles, missingAttachments }`; a media file is `{ path, byteCount }`. */
 async function findMediaFiles(deps, tables, progress) {
@@ -34,8 +34,12 @@ async function findMediaFiles(deps, tables, progress) {
   return { mediaFiles, missingAttachments: attachments.filter(({ path }) => !foundPaths.has(path)) };
 }
 
-async function assertArchiveFits(deps, tables, mediaFiles) {
-  const entryCount = 1 + tables.length + mediaFiles.length;
+function countEntries({ counts, mediaFileCount }) {
+  return 1 + Object.keys(counts).length + mediaFileCount;
+}
+
+async function assertArchiveFits(deps, manifest, mediaFiles) {
+  const entryCount = countEntries(manifest);
   if (entryCount > MAX_BACKUP_ENTRY_COUNT) {
     throw new AppError(`entryCount must be at most ${MAX_BACKUP_ENTRY_COUNT}, received ${entryCount}`, {
       userMessage: `A backup can hold at most ${formatNumber(MAX_BACKUP_ENTRY_COUNT)} files. Delete some photos first.`,
@@ -51,8 +55,6 @@ async function assertArchiveFits(deps, tables, mediaFiles) {
 async function writeRecords(deps, zip, progress) {
   const tables = await listBackupTables(deps);
   const { mediaFiles, missingAttachments } = await findMediaFiles(deps, tables, progress);
-  await assertArchiveFits(deps, tables, mediaFiles);
-
   const manifest = {
     format: BACKUP_FORMAT,
     version: deps.migrations.length,
@@ -61,6 +63,8 @@ async function writeRecords(deps, zip, progress) {
     mediaFileCount: mediaFiles.length,
     missingAttachmentCount: missingAttachments.length,
   };
+  await assertArchiveFits(deps, manifest, mediaFiles);
+
   const manifestChunks = [new TextEncoder().encode(JSON.stringify(manifest, null, 2))];
   await zip.addChunks(MANIFEST_PATH, () => manifestChunks.shift());
 
@@ -87,16 +91,17 @@ function writeArchive(deps, uri, progress) {
   });
 }
 
-async function verifyArchive(deps, uri, progress) {
+/** Reads every entry back in one pass. The reader checks each entry's name against its header, and its CRC-32. */
+async function verifyArchive(deps, { uri, byteCount, manifest }, progress) {
+  progress.startPhase('Checking the backup', byteCount);
+  let entryCount = 0;
+  async function visitEntry(entry) {
+    await verifyEntry(entry, progress);
+    entryCount += 1;
+  }
   try {
-    await openBackupArchive(deps, uri, async (archive) => {
-      const tableNames = Object.keys(archive.manifest.counts);
-      const entries = tableNames.map((tableName) => archive.tableEntries.get(tableName)).filter(Boolean);
-      assertCountMatches('The table count', entries.length, tableNames.length);
-      progress.startPhase('Checking the backup', archive.tableByteCount + archive.mediaByteCount);
-      for (const entry of entries) await verifyEntry(entry, progress);
-      await archive.visitMediaEntries((entry) => verifyEntry(entry, progress));
-    });
+    await readZipFile(deps, uri, (visitEntries) => visitEntries(visitEntry));
+    assertCountMatches('entryCount', entryCount, countEntries(manifest));
   } catch (error) {
     if (!(error instanceof InvalidBackupError)) throw error;
     throw new AppError(`Verification of ${uri} failed: ${error.message}`, {
@@ -118,8 +123,9 @@ export function exportBackup(deps, options = {}) {
     const uri = createExportUri(deps, `Plinthbook-backup-${timestamp}.zip`);
     try {
       const summary = await writeArchive(deps, uri, progress);
-      await verifyArchive(deps, uri, progress);
-      return { uri, byteCount: await deps.files.getSize(uri), ...summary };
+      const backup = { uri, byteCount: await deps.files.getSize(uri), ...summary };
+      await verifyArchive(deps, backup, progress);
+      return backup;
     } catch (error) {
       await removeTemporaryFile(deps, uri);
       throw error;

@@ -5,10 +5,11 @@ import Papa from 'papaparse';
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 // Some spreadsheets also split at semicolons and tabs, which would start a new, unescaped cell.
 const QUOTED_TEXT_PATTERN = /[",;\t\r\n]/;
+const SPECIAL_TEXT_PATTERN = new RegExp(`${FORMULA_PATTERN.source}|${QUOTED_TEXT_PATTERN.source}`);
 
 // Papa.unparse takes over twice as long for the same output.
 function formatCell(cell) {
-  if (typeof cell !== 'string') return cell;
+  if (typeof cell !== 'string' || !SPECIAL_TEXT_PATTERN.test(cell)) return cell;
   const text = FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
   return QUOTED_TEXT_PATTERN.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }

@@ -1,6 +1,7 @@
 // Builds HTML for printing. Every interpolated value is escaped unless the html template tag produced it.
 
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+const ESCAPED_PATTERN = /[&<>"']/g;
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:";
 
 class HtmlFragment {
@@ -17,7 +18,8 @@ function renderValue(value) {
   if (value instanceof HtmlFragment) return value.markup;
   if (Array.isArray(value)) return value.map(renderValue).join('');
   if (value === null || value === undefined || value === false) return '';
-  return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character]);
+  const text = String(value);
+  return text.search(ESCAPED_PATTERN) === -1 ? text : text.replace(ESCAPED_PATTERN, (character) => ENTITIES[character]);
 }
 
 /**

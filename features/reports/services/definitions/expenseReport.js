@@ -28,11 +28,11 @@ const COLUMNS = [
   buildMoneyColumn('amountPaise', 'Amount'),
 ];
 
-function toRow([date, category, vendorName, note, mode, gstRate, gstPaise, amountPaise, isSplit]) {
+function toRow([date, category, contactId, note, mode, gstRate, gstPaise, amountPaise, isSplit], contactNames) {
   return {
     date,
     category: CATEGORY_LABELS[category],
-    vendorName,
+    vendorName: contactNames.get(contactId) ?? null,
     note,
     mode: MODE_LABELS[mode],
     pricePaise: amountPaise - gstPaise,
@@ -44,13 +44,16 @@ function toRow([date, category, vendorName, note, mode, gstRate, gstPaise, amoun
 }
 
 export async function buildExpenseReport(deps, scope) {
+  // A join on contacts would take a quarter of the query's time.
+  const contactNames = new Map(
+    await deps.database.getJson(sql`SELECT json_group_array(json_array(id, name)) FROM contacts`),
+  );
   const tuples = await deps.database.getJson(sql`
-    SELECT json_group_array(json_array(date, category, vendorName, note, mode, gstRate, gstPaise, amountPaise, isSplit))
+    SELECT json_group_array(json_array(date, category, contactId, note, mode, gstRate, gstPaise, amountPaise, isSplit))
     FROM (
-      SELECT date, category, vendorName, note, mode, gstRate, gstPaise, amountPaise, id <> groupId AS isSplit
-      FROM expenses LEFT JOIN (SELECT id AS contactId, name AS vendorName FROM contacts) USING (contactId)
-      WHERE ${buildExpenseCondition(scope)} ORDER BY date, groupId, category)`);
-  const rows = tuples.map(toRow);
+      SELECT date, category, contactId, note, mode, gstRate, gstPaise, amountPaise, id <> groupId AS isSplit
+      FROM expenses WHERE ${buildExpenseCondition(scope)} ORDER BY date, groupId, category)`);
+  const rows = tuples.map((tuple) => toRow(tuple, contactNames));
   return {
     columns: COLUMNS,
     rows,

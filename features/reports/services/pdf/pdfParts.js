@@ -35,15 +35,18 @@ function describeRows(rows, startIndex, endIndex) {
 export function listPdfParts(report) {
   const { columns, rows } = report;
   const startIndexes = listStartIndexes(report);
-  const runningTotals = startIndexes.map((index) => (index === 0 ? null : sumColumns(columns, rows.slice(0, index))));
+  let runningTotals = null;
   return startIndexes.map((startIndex, partIndex) => {
     const endIndex = startIndexes[partIndex + 1] ?? rows.length;
+    const partRows = rows.slice(startIndex, endIndex);
+    const openingTotals = runningTotals;
+    runningTotals = endIndex === rows.length ? null : sumColumns(columns, [openingTotals ?? {}, ...partRows]);
     return {
       label: startIndexes.length === 1 ? null : `Part ${partIndex + 1} of ${startIndexes.length}`,
       detail: describeRows(rows, startIndex, endIndex),
-      rows: rows.slice(startIndex, endIndex),
-      openingTotals: runningTotals[partIndex],
-      closingTotals: runningTotals[partIndex + 1] ?? null,
+      rows: partRows,
+      openingTotals,
+      closingTotals: runningTotals,
     };
   });
 }

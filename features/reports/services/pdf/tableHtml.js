@@ -19,7 +19,8 @@ const VALUE_FORMATTERS = {
 
 function isLongText(value) {
   if (typeof value !== 'string') return false;
-  return value.length > MAX_CELL_CHARACTER_COUNT || value.split('\n').length > MAX_CELL_LINE_COUNT;
+  if (value.length > MAX_CELL_CHARACTER_COUNT) return true;
+  return value.includes('\n') && value.split('\n').length > MAX_CELL_LINE_COUNT;
 }
 
 function renderCell({ key, type }, row) {

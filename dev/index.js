@@ -3,12 +3,12 @@ import { registerRootComponent } from 'expo';
 import App from '../App';
 import { automation } from './automation';
 import PreviewFrame from './panel/PreviewFrame';
+import { PHONE_LAYOUT_CSS } from './phoneLayoutCss';
 import { adapters } from './standIns';
 
 window.plinthbook = automation;
 
-// A multiline TextInput grows with its text on a phone; a textarea needs this rule to do the same.
-document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_LAYOUT_CSS}</style>`);
 
 registerRootComponent(() => (
   <PreviewFrame>

@@ -1,6 +1,7 @@
 const { expect, test } = require('./support/fixtures');
 
 const RECORD_COUNT = 800;
+const MAX_MOUNTED_ROW_COUNT = 30;
 
 /**
  * Scrolls the list by stepHeight at a time until it shows record lastNumber. Resolves to the numbers of the records that
@@ -87,4 +88,19 @@ test('a long section of the photo grid skips no photo in either direction', asyn
   ]);
   await app.navigate('PhotoTimeline', { houseId });
   await expectEveryRecordInBothDirections(app);
+});
+
+test('a list mounts no further rows while a form covers it', async ({ app, page }) => {
+  const { id: houseId } = await app.callService('createHouse', { name: 'Plot 27' });
+  await insertRecords(page, [
+    `INSERT INTO contacts (id, name, kind, phone, note, searchText)
+    SELECT id, format('Record %d.', number), 'Mason', '', '', '' FROM numbers`,
+  ]);
+  await app.navigate('ContactList', { houseId });
+  await expect(app.getButton(/Record 1\./)).toBeVisible();
+  await app.getButton('Add contact').click();
+  await app.fillInput('Name', 'Anbu');
+  await app.getButton('Save').click();
+  await expect(app.getButton(/Record 1\./)).toBeVisible();
+  expect(await app.getButton(/Record/).count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 });

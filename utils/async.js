@@ -10,6 +10,18 @@ export function createTaskQueue() {
   };
 }
 
+/** Returns settleTogether(promise), which settles as promise does, after the promises that are pending by then. */
+export function createBarrier() {
+  const pendingPromises = new Set();
+  return async function settleTogether(promise) {
+    pendingPromises.add(promise);
+    await Promise.allSettled([promise]);
+    pendingPromises.delete(promise);
+    await Promise.allSettled([...pendingPromises]);
+    return promise;
+  };
+}
+
 /** Resolves in a later macrotask, so that the UI can render and handle input. */
 export function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0));

@@ -2,6 +2,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
+// How far beyond the viewport rows are mounted, in points.
+const DRAW_DISTANCE = 250;
 const ANCHORED = { disabled: false };
 const UNANCHORED = { disabled: true };
 
@@ -22,6 +24,7 @@ export default function QueryList({ query, ...listProps }) {
 
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       onEndReached={loadNext}
       onEndReachedThreshold={1}
       onStartReached={loadPrevious}

@@ -4,7 +4,7 @@ import { MAX_DATE, MIN_DATE, PAGE_SIZE } from '../../../constants/limits';
 import { buildLimitClause, buildPage, joinConditions } from '../../../services/database/queries';
 import { readSnapshot } from '../../../services/database/transactions';
 import { calculateRatePaise, fromThousandths } from '../../../utils/quantities';
-import { COST_PAISE, SUPPLIER_ID } from './deliveryFragments';
+import { BILL_JOINS, COST_PAISE, HAS_BILL, SUPPLIER_ID } from './deliveryFragments';
 import { filterStockWarnings, getMaterial, listMaterials } from './materialQueries';
 
 const EXPANDED_WARNING_COUNT = 3;
@@ -14,14 +14,14 @@ const RECENT_MOVE_COUNT = 3;
 export function listStockMoves(deps, { materialId, cursor, limit = PAGE_SIZE }) {
   const condition = joinConditions([
     sql`materialId = ${materialId}`,
-    cursor && sql`(date, stockMoves.id) < (${cursor.date}, ${cursor.id})`,
+    cursor && sql`(stockMoves.date, stockMoves.id) < (${cursor.date}, ${cursor.id})`,
   ]);
   return readSnapshot(deps, async (deps) => {
     const storedRows = await deps.database.getAll(sql`
-      SELECT stockMoves.id, kind, date, quantityThousandths, note, ${COST_PAISE} AS costPaise,
+      SELECT stockMoves.id, kind, stockMoves.date, quantityThousandths, stockMoves.note, ${COST_PAISE} AS costPaise,
         (SELECT name FROM contacts WHERE id = ${SUPPLIER_ID}) AS supplierName
-      FROM stockMoves JOIN materials ON materials.id = materialId
-      WHERE ${condition} ORDER BY date DESC, stockMoves.id DESC ${buildLimitClause(limit)}`);
+      FROM stockMoves JOIN materials ON materials.id = materialId ${BILL_JOINS}
+      WHERE ${condition} ORDER BY stockMoves.date DESC, stockMoves.id DESC ${buildLimitClause(limit)}`);
     let balanceThousandths = await deps.database.getValue(sql`
       SELECT sum(quantityThousandths) FROM stockMoves WHERE ${condition}`);
     const rows = storedRows.map(({ quantityThousandths, ...row }) => {
@@ -47,27 +47,24 @@ export async function listMaterialTotals(deps, { houseId, materialId, ...range }
     sql`materials.houseId = ${houseId}`,
     materialId && sql`materials.id = ${materialId}`,
   ]);
-  const matchKind = (kind) => sql`kind = ${kind} AND date BETWEEN ${startDate} AND ${endDate}`;
+  const matchKind = (kind) => sql`kind = ${kind} AND stockMoves.date BETWEEN ${startDate} AND ${endDate}`;
   const sumMoves = (moveCondition) => sql`
     (SELECT coalesce(sum(quantityThousandths), 0) FROM stockMoves WHERE materialId = materials.id AND ${moveCondition})`;
+  // materials_houseId yields rowid order, so grouping by rowid needs no sort of the receipts.
   const rows = await deps.database.getAll(sql`
-    WITH receipts AS MATERIALIZED (
-      SELECT materialId, quantityThousandths, ${COST_PAISE} AS costPaise
-      FROM materials JOIN stockMoves ON materialId = materials.id WHERE ${condition} AND ${matchKind('Receipt')}),
-    costs AS (
-      SELECT materialId, sum(costPaise) AS costPaise, sum(quantityThousandths) AS billed
-      FROM receipts WHERE costPaise IS NOT NULL GROUP BY materialId)
-    SELECT id, name, unit, isArchived, coalesce(costPaise, 0) AS costPaise, billed,
-      ${sumMoves(matchKind('Receipt'))} AS received, -${sumMoves(matchKind('Use'))} AS used,
-      ${sumMoves(matchKind('Count'))} AS adjusted, ${sumMoves(sql`date <= ${endDate}`)} AS closing
-    FROM materials LEFT JOIN costs ON costs.materialId = materials.id WHERE ${condition} ORDER BY searchText, id`);
-  return rows.map(({ billed, received, used, adjusted, closing, ...row }) => ({
+    SELECT materials.id, name, unit, isArchived, coalesce(sum(${COST_PAISE}), 0) AS costPaise,
+      sum(quantityThousandths) FILTER (WHERE ${HAS_BILL}) AS billed, coalesce(sum(quantityThousandths), 0) AS received,
+      -${sumMoves(matchKind('Use'))} AS used, ${sumMoves(matchKind('Count'))} AS adjusted,
+      ${sumMoves(sql`date < ${startDate}`)} + ${sumMoves(matchKind('Opening'))} AS opening
+    FROM materials LEFT JOIN stockMoves ON materialId = materials.id AND ${matchKind('Receipt')} ${BILL_JOINS}
+    WHERE ${condition} GROUP BY materials.rowid ORDER BY materials.searchText, materials.id`);
+  return rows.map(({ billed, opening, received, used, adjusted, ...row }) => ({
     ...row,
-    opening: fromThousandths(closing - received + used - adjusted),
+    opening: fromThousandths(opening),
     received: fromThousandths(received),
     used: fromThousandths(used),
     adjusted: fromThousandths(adjusted),
-    closing: fromThousandths(closing),
+    closing: fromThousandths(opening + received - used + adjusted),
     averageRatePaise: calculateRatePaise(fromThousandths(billed), row.costPaise),
   }));
 }
@@ -75,9 +72,10 @@ export async function listMaterialTotals(deps, { houseId, materialId, ...range }
 /** Resolves to the rate, with GST, of the latest delivery that has a bill, or to null. */
 export async function getLastRatePaise(deps, materialId) {
   const row = await deps.database.getFirst(sql`
-    SELECT quantityThousandths, ${COST_PAISE} AS costPaise FROM stockMoves JOIN materials ON materials.id = materialId
-    WHERE materialId = ${materialId} AND kind = 'Receipt' AND costPaise IS NOT NULL
-    ORDER BY date DESC, stockMoves.id DESC LIMIT 1`);
+    SELECT quantityThousandths, ${COST_PAISE} AS costPaise
+    FROM stockMoves JOIN materials ON materials.id = materialId ${BILL_JOINS}
+    WHERE materialId = ${materialId} AND kind = 'Receipt' AND ${HAS_BILL}
+    ORDER BY stockMoves.date DESC, stockMoves.id DESC LIMIT 1`);
   return row && calculateRatePaise(fromThousandths(row.quantityThousandths), row.costPaise);
 }
 

@@ -1,4 +1,5 @@
 // Edits the details of route.params.photoIds.
+import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Footnote from '../../../components/common/Footnote';
@@ -22,9 +23,50 @@ import { getPhotos } from '../services/photoQueries';
 
 const MAX_PREVIEW_COUNT = 3;
 
+function PhotoFields({ houseId }) {
+  const deps = useDeps();
+  const form = useFormContext();
+  const mixedFieldNames = useWatch({ name: 'mixedFieldNames' });
+  const isCaptionMixed = mixedFieldNames.includes('caption');
+  return (
+    <>
+      <TextField
+        name="caption"
+        label="Caption"
+        placeholder={isCaptionMixed ? 'Several' : 'Water line, 3 ft above the floor'}
+        hint={isCaptionMixed && 'A caption here replaces the ones they have'}
+        isGrowing
+      />
+      <ChoiceField name="stage" label="Stage" options={PHOTO_STAGES} />
+      <Row isEqualWidth>
+        <DateField name="date" label="Date" placeholder="Several" />
+        <PickerField
+          name="room"
+          label="Room"
+          placeholder="Several"
+          formatValue={(room) => (room === '' ? 'No room' : room)}
+          pickValue={(room) => pickRoom(deps, houseId, room)}
+        />
+      </Row>
+      <SwitchField
+        name="isConcealed"
+        label="Concealed work"
+        hint={
+          mixedFieldNames.includes('isConcealed') ? 'On for some of these photos' : 'Pipes and wires before plastering'
+        }
+        onChange={() =>
+          form.setValue(
+            'mixedFieldNames',
+            mixedFieldNames.filter((name) => name !== 'isConcealed'),
+          )
+        }
+      />
+    </>
+  );
+}
+
 export default function PhotoFormScreen({ route }) {
   const { houseId, photoIds } = route.params;
-  const deps = useDeps();
   const { houseName, isCompleted } = useHouse(houseId);
   const previewPhotos = useLiveQuery(getPhotos, photoIds.slice(0, MAX_PREVIEW_COUNT)).data ?? [];
   const isBatch = photoIds.length > 1;
@@ -46,19 +88,7 @@ export default function PhotoFormScreen({ route }) {
           <AppText tone="secondary">+{photoIds.length - MAX_PREVIEW_COUNT}</AppText>
         )}
       </Row>
-      <TextField name="caption" label="Caption" placeholder="Water line, 3 ft above the floor" isGrowing />
-      <ChoiceField name="stage" label="Stage" options={PHOTO_STAGES} />
-      <Row isEqualWidth>
-        <DateField name="date" label="Date" placeholder="Several" />
-        <PickerField
-          name="room"
-          label="Room"
-          placeholder="Several"
-          formatValue={(room) => (room === '' ? 'No room' : room)}
-          pickValue={(room) => pickRoom(deps, houseId, room)}
-        />
-      </Row>
-      <SwitchField name="isConcealed" label="Concealed work" hint="Pipes and wires before plastering" />
+      <PhotoFields houseId={houseId} />
       {isBatch && <Footnote text="What you change applies to all these photos. The rest stays as it is." />}
     </RecordForm>
   );

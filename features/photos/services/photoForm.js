@@ -5,6 +5,7 @@ import { photoSchema, updatePhotos } from './photoService';
 
 // The value of a field on which the photos differ.
 const MIXED_VALUES = { date: null, stage: null, caption: '', room: null, isConcealed: false };
+const FIELD_NAMES = Object.keys(MIXED_VALUES);
 
 const { date, stage, room } = photoSchema.shape;
 
@@ -14,21 +15,27 @@ export const photoFormSchema = photoSchema.extend({
   room: room.nullable(),
 });
 
+/** Resolves to the fields of photoFormSchema, and to mixedFieldNames, the fields on which the photos differ. */
 export async function getPhotoFormValues(deps, photoIds) {
-  const photos = await getPhotos(deps, photoIds);
-  return Object.fromEntries(
-    Object.entries(MIXED_VALUES).map(([fieldName, mixedValue]) => {
-      const value = photos[0][fieldName];
-      return [fieldName, photos.every((photo) => photo[fieldName] === value) ? value : mixedValue];
-    }),
-  );
+  const [firstPhoto, ...otherPhotos] = await getPhotos(deps, photoIds);
+  const isMixed = (name) => otherPhotos.some((photo) => photo[name] !== firstPhoto[name]);
+  return {
+    ...Object.fromEntries(FIELD_NAMES.map((name) => [name, isMixed(name) ? MIXED_VALUES[name] : firstPhoto[name]])),
+    mixedFieldNames: FIELD_NAMES.filter(isMixed),
+  };
 }
 
-/** Applies only the values that differ from those of getPhotoFormValues, so an untouched mixed field is kept. */
+/**
+ * Applies only the fields that differ from the result of getPhotoFormValues or were removed from its mixedFieldNames,
+ * so an untouched mixed field is kept.
+ */
 export function savePhotoFormValues(deps, photoIds, values) {
   return runTransaction(deps, async (deps) => {
     const storedValues = await getPhotoFormValues(deps, photoIds);
-    const changedEntries = Object.entries(values).filter(([fieldName, value]) => value !== storedValues[fieldName]);
+    const isChanged = (name) =>
+      values[name] !== storedValues[name] ||
+      (storedValues.mixedFieldNames.includes(name) && !values.mixedFieldNames.includes(name));
+    const changedEntries = FIELD_NAMES.filter(isChanged).map((name) => [name, values[name]]);
     await updatePhotos(deps, photoIds, Object.fromEntries(changedEntries));
   });
 }

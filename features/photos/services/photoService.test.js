@@ -137,6 +137,14 @@ it('applies only the changed fields of the form to several photos', async () => 
   expect(await countPhotos(deps, { houseId, query: 'kitchen' })).toBe(2);
 });
 
+it('clears isConcealed on photos that differ in it once the form has set it', async () => {
+  const photoIds = [(await addPhoto({ isConcealed: true })).id, (await addPhoto()).id];
+  const values = await getPhotoFormValues(deps, photoIds);
+  expect(values).toMatchObject({ isConcealed: false, mixedFieldNames: ['isConcealed'] });
+  await savePhotoFormValues(deps, photoIds, { ...values, mixedFieldNames: [] });
+  expect(await countPhotos(deps, { houseId, isConcealed: true })).toBe(0);
+});
+
 it('deletes the image and thumbnail of a deleted photo only', async () => {
   const [deletedPhoto, keptPhoto] = await getPhotos(deps, [(await addPhoto()).id, (await addPhoto()).id]);
   await deletePhotos(deps, [deletedPhoto.id]);

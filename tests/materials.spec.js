@@ -39,6 +39,27 @@ test('acceptance 4: stock 10 at reorder level 12 warns, and a use of 11 is rejec
   await expect(app.getButton(/^Used/)).toContainText(/−4 bags.*6 bags left/);
 });
 
+test('a use or delivery before the opening stock asks whether that stock reflects it', async ({ app }) => {
+  materialId = (await app.callService('createMaterial', { houseId, name: 'Cement', unit: 'bags', stock: 10 })).id;
+  await openMaterial(app);
+  await app.pressButton('Log use');
+  await app.fillInput('Quantity used', '4');
+  await app.setDate('Date', '5/1/2027');
+  await app.pressButton('Save');
+  await expect(app.dialog).toContainText('You entered 10 bags of Cement as on 7 Jan 2027');
+  await app.pressButton('No, take it off: 6 bags now');
+  await expect(app.getButton(/^Used/)).toContainText(/5 Jan 2027.*−4 bags.*6 bags left/);
+
+  await app.pressButton('Add delivery');
+  await app.fillInput('Quantity', '8');
+  await app.fillInput('Rate', '400');
+  await app.setDate('Date', '2/1/2027');
+  await app.pressButton('Save');
+  await expect(app.getButton('No, add it: 14 bags now')).toBeVisible();
+  await app.pressButton('Yes: 6 bags now');
+  await expect.poll(() => getTotals(app)).toMatchObject({ stock: 6, spentPaise: 320_000 });
+});
+
 test('a first delivery adds its material, stock, expense and bill photo, across a reload', async ({ app, page }) => {
   await openDashboard(app);
   await app.pressButton('Add delivery');

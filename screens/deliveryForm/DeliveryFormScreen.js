@@ -3,6 +3,7 @@ import { confirmAction, confirmDeletion } from '../../components/overlays/dialog
 import { showToast } from '../../contexts/overlays';
 import useHouse from '../../features/houses/hooks/useHouse';
 import { buildDeliveryDeletion } from '../../features/materials/components/deliveryDeletion';
+import { resolveEarlyDelivery } from '../../features/materials/components/openingStockDialogs';
 import {
   findDelivery,
   getDeliveryDefaults,
@@ -45,16 +46,17 @@ export default function DeliveryFormScreen({ navigation, route }) {
   const addProps = {
     title: 'Add delivery',
     loadValues: (deps) => getDeliveryDefaults(deps, { houseId, materialId }),
-    confirmSave: (deps, delivery) => (delivery.payment === 'None' ? delivery : resolveDuplicate(deps, delivery)),
+    confirmSave: async (deps, delivery) =>
+      (delivery.payment === 'None' || (await resolveDuplicate(deps, delivery))) && resolveEarlyDelivery(deps, delivery),
     onSave: async (deps, delivery) => getMaterial(deps, (await createDelivery(deps, delivery)).materialId),
     onSaved(material) {
       showStockToast(material);
       navigation.goBack();
     },
-    async getNextValues(deps, { date, contactId, payment, dueDate }, material) {
+    async getNextValues(deps, { date, contactId, payment, isPaymentChosen, dueDate }, material) {
       showStockToast(material);
       const defaults = await getDeliveryDefaults(deps, { houseId, contactId });
-      return { ...defaults, date, payment, dueDate, isSupplierChosen: contactId !== null };
+      return { ...defaults, date, payment, isPaymentChosen, dueDate, isSupplierChosen: contactId !== null };
     },
   };
   const editProps = {

@@ -48,7 +48,8 @@ export default function DeliveryPaymentFields({ houseId, changes }) {
           <MoneyField
             name="ratePaise"
             label="Rate"
-            hint={lastRatePaise > 0 && `Last time ${formatRupees(lastRatePaise)}`}
+            detail={isGstExtra && 'Before GST'}
+            hint={lastRatePaise > 0 && `Last time ${formatRupees(lastRatePaise)}${isGstExtra ? ' with GST' : ''}`}
             onChange={changes.changeRate}
           />
           <MoneyField

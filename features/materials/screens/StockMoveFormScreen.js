@@ -8,15 +8,16 @@ import useLiveQuery from '../../../hooks/useLiveQuery';
 import { fromThousandths, toThousandths } from '../../../utils/quantities';
 import HouseRecordForm from '../../houses/components/HouseRecordForm';
 import MaterialField from '../components/MaterialField';
+import { resolveEarlyUse } from '../components/openingStockDialogs';
 import { findMaterial, listMaterials } from '../services/materialQueries';
 import { stockEntrySchema, stockLevelSchema } from '../services/materialSchemas';
 import { formatStockQuantity } from '../services/materialText';
+import { saveReconciledStockEntry } from '../services/openingStock';
 import {
   deleteStockMove,
   getPrecedingThousandths,
   getStockEntry,
   getStockEntryDefaults,
-  saveStockEntry,
 } from '../services/stockMoveService';
 
 const KIND_TEXTS = {
@@ -74,8 +75,8 @@ export default function StockMoveFormScreen({ navigation, route }) {
       materialId: materialId ?? (await findOnlyMaterialId(deps, houseId)),
     }),
     getFormValues: getStockEntry,
-    create: saveStockEntry,
-    update: (deps, id, entry) => saveStockEntry(deps, entry, id),
+    create: saveReconciledStockEntry,
+    update: (deps, id, entry) => saveReconciledStockEntry(deps, entry, id),
     remove: deleteStockMove,
   };
 
@@ -95,6 +96,7 @@ export default function StockMoveFormScreen({ navigation, route }) {
       record={record}
       noun={KIND_TEXTS[kind].noun}
       deletionMessage="The stock is worked out again without it."
+      confirmSave={(deps, entry) => resolveEarlyUse(deps, entry, recordId)}
       onSaved={closeForm}
       isConstructionRecord
       {...(!recordId && addProps)}

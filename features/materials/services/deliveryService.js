@@ -13,6 +13,7 @@ import { deriveDeliveryPrice, findDeliveryBill, getDeliveryDefaults, getDelivery
 import { deliverySchema } from './materialSchemas';
 import { createMaterial, setMaterialArchived } from './materialService';
 import { formatStockQuantity } from './materialText';
+import { subtractOpeningOverlap } from './openingStock';
 import { removeStockMove, writeStockMove } from './stockLedger';
 
 const NO_LINKS = { expenseId: null, purchaseId: null, contactId: null };
@@ -94,10 +95,14 @@ async function writeDelivery(deps, fields, baseValues, storedMove) {
 /**
  * Adds a delivery and resolves to its stockMoves row. An archived material becomes active again.
  * @param fields Values matching deliverySchema, with amountPaise or ratePaise.
+ * @param fields.isInOpeningStock True if an opening stock with a later date already contains the delivery.
  */
 export function createDelivery(deps, fields) {
   return runTransaction(deps, async (deps) => {
     const move = await writeDelivery(deps, fields, await getDeliveryDefaults(deps, fields), null);
+    if (fields.isInOpeningStock) {
+      await subtractOpeningOverlap(deps, { ...move, qty: fromThousandths(move.quantityThousandths) });
+    }
     await setMaterialArchived(deps, move.materialId, false);
     return move;
   });

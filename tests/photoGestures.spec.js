@@ -83,6 +83,29 @@ test('a sideways photo comes out upright, on its own date, without location', as
   await expectUpright(app.getControl('img', PORTRAIT_NAME));
 });
 
+test('the transparent part of a PNG is stored as white', async ({ app, page }) => {
+  const dataUrl = await page.evaluate(() => {
+    const canvas = document.createElement('canvas');
+    canvas.getContext('2d').fillRect(0, 0, canvas.width / 2, canvas.height);
+    return canvas.toDataURL('image/png');
+  });
+  const file = { name: 'plan.png', mimeType: 'image/png', buffer: Buffer.from(dataUrl.split(',')[1], 'base64') };
+  const readPixels = (image) =>
+    image.evaluate((element) => {
+      const context = document.createElement('canvas').getContext('2d');
+      context.drawImage(element, 0, 0, 10, 10);
+      return [1, 8].map((x) => context.getImageData(x, 5, 1, 1).data.join());
+    });
+  const expectedPixels = ['0,0,0,255', '255,255,255,255'];
+
+  await app.selectChip('Before');
+  await app.pressButton('Add photo');
+  await app.chooseFiles('Choose from gallery', file);
+  await expect.poll(() => readPixels(app.getButton(/^Before photo/).locator('img'))).toEqual(expectedPixels);
+  await app.pressButton(/^Before photo/);
+  await expect.poll(() => readPixels(app.getControl('img', /^Before photo/))).toEqual(expectedPixels);
+});
+
 test('the viewer zooms, pans to the edge while zoomed, and swipes while not', async ({ app, page }) => {
   await app.pressButton(LANDSCAPE_NAME);
   const image = app.getControl('img', LANDSCAPE_NAME);

@@ -1,4 +1,5 @@
 const fs = require('node:fs');
+const { PDFDocument } = require('pdf-lib');
 const { expectAccessible } = require('./support/accessibility');
 const {
   SEARCH_LABEL,
@@ -14,6 +15,17 @@ const { createPdfFile, createTamilPdfFile } = require('./support/testPdfs');
 let houseId;
 
 const createPageTexts = (pageCount) => Array.from({ length: pageCount }, (_, index) => `Clause ${index + 1}/A applies`);
+
+/** Resolves to a one-page file with the given text operators, which may use the fonts F1 and F2. */
+async function createTextOperatorFile(name, textOperators) {
+  const pdf = await PDFDocument.create();
+  const { node } = pdf.addPage();
+  for (const [fontName, BaseFont] of Object.entries({ F1: 'Helvetica', F2: 'Helvetica-Bold' })) {
+    node.setFontDictionary(pdf.context.obj(fontName), pdf.context.obj({ Type: 'Font', Subtype: 'Type1', BaseFont }));
+  }
+  node.addContentStream(pdf.context.register(pdf.context.stream(`BT 50 760 Td ${textOperators} ET`)));
+  return { name, mimeType: 'application/pdf', buffer: Buffer.from(await pdf.save()) };
+}
 
 test.beforeEach(async ({ app, page }) => {
   houseId = await openDocumentList(app, page);
@@ -58,6 +70,14 @@ test('loads pdf.js only while it has work, and finds every word of a Tamil PDF',
   await app.fillInput(SEARCH_LABEL, text);
   await expect(app.getButton(/^Extract.*Page 1.*மதுரை/)).toBeVisible();
   await expect(page.locator('iframe')).toHaveCount(0);
+});
+
+test('marks each occurrence of a word, also across a change of font', async ({ app }) => {
+  const textOperators = '/F1 16 Tf (142/3B, 142/3B and 142/) Tj /F2 16 Tf (3B north) Tj';
+  await importPdfFile(app, await createTextOperatorFile('Extract.pdf', textOperators));
+  await app.fillInput(SEARCH_LABEL, '142/3b');
+  await app.pressButton(/^Extract.*Page 1/);
+  await expect(getViewerFrame(app).locator('mark')).toHaveText(['142/3B', '142/3B', '142/', '3B']);
 });
 
 test('imports several files, names the refused ones and keeps a damaged one', async ({ app }) => {

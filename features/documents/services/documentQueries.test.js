@@ -81,6 +81,21 @@ it('finds Tamil in drawing order, with inferred spaces and unmapped glyphs, as w
   expect(formatSegments(hit.snippet)).toContain('மதுரை «பட் டா»');
 });
 
+it.each([
+  ['drawing order', 'िबक्री िजला भूिम संपित्त िस्थत क्षेत्रफल प्रकार'],
+  ['unmapped glyphs and inferred spaces', '\0बक्री \0जला भू\0म संप\0त्त \0स्थत क्षेत्र फल प्रकार'],
+  ['typing order', 'बिक्री जिला भूमि संपत्ति स्थित क्षेत्रफल प्रकार'],
+])('finds Hindi with %s', async (_, pageText) => {
+  await addDocuments({ Deed: [pageText] });
+  expect(await searchTitles('बिक्री जिला भूमि संपत्ति स्थित क्षेत्रफल प्रकार')).toEqual(['Deed']);
+  expect(await searchFirstHit('जिला')).toEqual([1, expect.stringContaining('बिक्री «जिला» भूमि संपत्ति स्थित')]);
+});
+
+it('does not read an unmapped conjunct as a vowel sign of a syllable that has one', async () => {
+  await addDocuments({ Deed: ['\0कार \0स्ताव'] });
+  expect(await searchFirstHit('कार')).toEqual([1, '«कार» स्ताव']);
+});
+
 it('filters by house and type, puts title matches first, and pages without gaps', async () => {
   const otherHouse = await createHouse(deps, { name: 'Other house' });
   await addDocuments({ A: ['tax'], B: ['tax'] }, { type: 'SaleDeed' });

@@ -121,6 +121,12 @@ it('follows a merge of its supplier', async () => {
   expect((await getMaterial(deps, materialId)).supplier.id).toBe(targetId);
 });
 
+it('leaves a bill that became a refund out of the cost and the rates', async () => {
+  await addDelivery({ date: '2027-01-01' });
+  await updateExpense(deps, (await addDelivery({ ratePaise: 10_000 })).expenseId, { isRefund: true });
+  expect(await getTotals()).toMatchObject({ costPaise: 2_000_000, lastRatePaise: 40_000, averageRatePaise: 40_000 });
+});
+
 describe.each([
   ['Now', 'spentPaise'],
   ['Later', 'owedPaise'],
@@ -141,7 +147,12 @@ describe.each([
     const move = await addDelivery({ payment });
     await updateBill(move, { parts: [buildPart('Steel', 500_000), buildPart('Cement', 1_500_000)] });
     await updateDelivery(deps, move.id, { qty: 30 });
-    expect(await getTotals()).toMatchObject({ stock: 30, [totalName]: 2_000_000, lastRatePaise: 50_000 });
+    expect(await getTotals()).toMatchObject({
+      stock: 30,
+      [totalName]: 2_000_000,
+      costPaise: 1_500_000,
+      lastRatePaise: 50_000,
+    });
   });
 
   it.each([

@@ -32,9 +32,10 @@ export async function getPhotoFormValues(deps, photoIds) {
 export function savePhotoFormValues(deps, photoIds, values) {
   return runTransaction(deps, async (deps) => {
     const storedValues = await getPhotoFormValues(deps, photoIds);
+    const { mixedFieldNames = storedValues.mixedFieldNames } = values;
     const isChanged = (name) =>
       values[name] !== storedValues[name] ||
-      (storedValues.mixedFieldNames.includes(name) && !values.mixedFieldNames.includes(name));
+      (storedValues.mixedFieldNames.includes(name) && !mixedFieldNames.includes(name));
     const changedEntries = FIELD_NAMES.filter(isChanged).map((name) => [name, values[name]]);
     await updatePhotos(deps, photoIds, Object.fromEntries(changedEntries));
   });

@@ -4,7 +4,10 @@ export default function createClockAdapter() {
   return {
     getCurrentTime: () => new Date(),
 
-    /** Ignores changes to the phone's time, but may stop while the phone sleeps. Compare within one process only. */
+    /**
+     * Returns the time that the phone has been awake since it booted; setting the phone's time does not change it.
+     * React Native reads mach_absolute_time on iOS and std::chrono::steady_clock on Android.
+     */
     getMonotonicTimeMs: () => performance.now(),
   };
 }

@@ -37,8 +37,9 @@ test('acceptance 11: 2 minutes in the background lock the app, and 5 wrong passc
   await expect(app.content).toContainText(/Try again in (30|2\d) seconds/);
   await expect(app.getButton('1')).toBeDisabled();
 
-  // With the clock set back, the delay does not depend on how long the reload takes.
-  await app.backgroundApp(-TWO_MINUTES_MS);
+  // The wall clock is set forward and the phone reboots, so the delay does not depend on how long the reload takes.
+  const { clockOffsetMs } = await app.getDevice();
+  await app.setDevice({ clockOffsetMs: clockOffsetMs + TWO_MINUTES_MS, monotonicOffsetMs: 0 });
   await app.reload();
   await expect(app.getButton('1')).toBeDisabled();
   await app.pressButton('Forgot your passcode?');

@@ -12,7 +12,7 @@ function parseLockRecord(record) {
     passcodeHash: z.object({ salt: z.string(), iterationCount: z.int(), digest: z.string(), digitCount: z.int() }),
     isBiometricsEnabled: z.boolean(),
     failedAttemptCount: z.int(),
-    // The wall-clock time at which the retry delay ends.
+    // The monotonic time at which the retry delay ends. The wall clock could be set past it.
     retryTimeMs: z.number().nullable(),
   });
   return schema.parse(record);

@@ -25,11 +25,9 @@ export function getLockStore({ secureStore }) {
   return storesBySecureStore.get(secureStore);
 }
 
-/** Returns the state fields that follow from record. The delay is capped, because the clock may have been set back. */
+/** Returns the state fields that follow from record. The delay is capped, because a reboot resets the clock. */
 export function buildRecordState({ clock }, record) {
-  const remainingMs = record?.retryTimeMs ? record.retryTimeMs - clock.getCurrentTime().getTime() : 0;
-  const retryDeadlineMs = remainingMs > 0 ? clock.getMonotonicTimeMs() + Math.min(remainingMs, RETRY_DELAY_MS) : 0;
-  return { record, retryDeadlineMs };
+  return { record, retryDeadlineMs: Math.min(record?.retryTimeMs ?? 0, clock.getMonotonicTimeMs() + RETRY_DELAY_MS) };
 }
 
 /** Reads the record unless it has been read. A failure sets the status Unreadable, and the next call tries again. */

@@ -16,7 +16,7 @@ async function setFailedAttemptCount(deps, failedAttemptCount) {
   const previousRecord = store.getState().record;
   if (previousRecord.failedAttemptCount === failedAttemptCount) return;
   const isDelayed = failedAttemptCount >= MAX_FAILED_ATTEMPT_COUNT;
-  const retryTimeMs = isDelayed ? deps.clock.getCurrentTime().getTime() + RETRY_DELAY_MS : null;
+  const retryTimeMs = isDelayed ? deps.clock.getMonotonicTimeMs() + RETRY_DELAY_MS : null;
   const record = { ...previousRecord, failedAttemptCount, retryTimeMs };
   await writeLockRecord(deps, record).catch((error) => console.warn('Storing failedAttemptCount failed', error));
   store.setState(buildRecordState(deps, record));

@@ -13,6 +13,14 @@ async function submitWrongPasscodes(attemptCount) {
   }
 }
 
+/** Starts a new process without a reboot, so the monotonic clock keeps its value. */
+function restartApp() {
+  const uptimeMs = deps.clock.getMonotonicTimeMs();
+  const adapters = device.createAdapters();
+  device.advanceClocks(0, uptimeMs);
+  return device.launchApp(adapters);
+}
+
 beforeEach(async () => {
   ({ device } = await createDeviceWithLock());
   deps = await device.launchApp();
@@ -50,18 +58,22 @@ describe('retry delay', () => {
     deps = await device.launchApp();
     await submitWrongPasscodes(2);
     device.advanceClocks(10_000);
-    expect(getRetryDelayMs(await device.launchApp())).toBe(20_000);
+    expect(getRetryDelayMs(await restartApp())).toBe(20_000);
+    device.advanceClocks(20_000);
+    expect(getRetryDelayMs(await restartApp())).toBe(0);
   });
 
-  it('ignores a wall clock that is set forward while the app runs', async () => {
+  it('ignores a wall clock that is set forward, also across a restart and a reboot', async () => {
     await submitWrongPasscodes(5);
     device.advanceClocks(DAY_MS, 1000);
     expect(getRetryDelayMs(deps)).toBe(29_000);
+    expect(getRetryDelayMs(await restartApp())).toBe(29_000);
+    expect(getRetryDelayMs(await device.launchApp())).toBe(30_000);
   });
 
-  it('lasts at most 30 s after the wall clock is set back', async () => {
+  it('lasts at most 30 s after a reboot', async () => {
+    device.advanceClocks(DAY_MS);
     await submitWrongPasscodes(5);
-    device.advanceClocks(-DAY_MS, 0);
     deps = await device.launchApp();
     expect(getRetryDelayMs(deps)).toBe(30_000);
     device.advanceClocks(30_000);

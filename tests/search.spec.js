@@ -64,12 +64,16 @@ test('a result of each type opens its record', async ({ app, page }) => {
     ['Appliance', 'name'],
     ['Contract', 'title'],
     ['Purchase', 'vendorName'],
+    ['FundReceipt', 'houseName'],
     ['DiaryEntry', 'workDone'],
     ['Photo', 'caption'],
     ['StockMove', 'materialName'],
     ['Warranty', 'houseName'],
     ['MaintenanceEntry', 'note'],
     ['Amc', 'applianceName'],
+    ['UtilityConnection', 'consumerNumber'],
+    ['UtilityBill', 'houseName'],
+    ['ParkingSlot', 'houseName'],
     ['Estimate', 'name'],
   ]) {
     const [row] = (await app.callService('listSearchMatches', { recordType, query: 'e' })).rows;

@@ -8,12 +8,16 @@ export const RECORD_TYPES = [
   { key: 'Expense', label: 'Expenses' },
   { key: 'Contract', label: 'Contracts' },
   { key: 'Purchase', label: 'Credit purchases' },
+  { key: 'FundReceipt', label: 'Money received' },
   { key: 'DiaryEntry', label: 'Diary' },
   { key: 'Photo', label: 'Photos' },
   { key: 'StockMove', label: 'Stock notes' },
   { key: 'Warranty', label: 'Warranties' },
   { key: 'MaintenanceEntry', label: 'Maintenance' },
   { key: 'Amc', label: 'AMCs' },
+  { key: 'UtilityConnection', label: 'Utility connections' },
+  { key: 'UtilityBill', label: 'Utility bills' },
+  { key: 'ParkingSlot', label: 'Parking' },
   { key: 'Estimate', label: 'Saved estimates' },
 ];
 

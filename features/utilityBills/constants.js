@@ -1,11 +1,31 @@
 // Utility types and repeat intervals. A metered type has units used.
 
 export const UTILITY_TYPES = [
-  { key: 'Electricity', label: 'Electricity', billLabel: 'Electricity bill', icon: 'flash-outline', isMetered: true },
-  { key: 'Water', label: 'Water', billLabel: 'Water bill', icon: 'water-outline', isMetered: true },
-  { key: 'Gas', label: 'Gas', billLabel: 'Gas bill', icon: 'flame-outline', isMetered: true },
-  { key: 'PropertyTax', label: 'Property tax', billLabel: 'Property tax', icon: 'business-outline' },
-  { key: 'Society', label: 'Society', billLabel: 'Society charges', icon: 'people-outline' },
+  {
+    key: 'Electricity',
+    label: 'Electricity',
+    billLabel: 'Electricity bill',
+    icon: 'flash-outline',
+    synonyms: ['eb', 'current', 'power'],
+    isMetered: true,
+  },
+  { key: 'Water', label: 'Water', billLabel: 'Water bill', icon: 'water-outline', synonyms: [], isMetered: true },
+  {
+    key: 'Gas',
+    label: 'Gas',
+    billLabel: 'Gas bill',
+    icon: 'flame-outline',
+    synonyms: ['lpg', 'cylinder'],
+    isMetered: true,
+  },
+  {
+    key: 'PropertyTax',
+    label: 'Property tax',
+    billLabel: 'Property tax',
+    icon: 'business-outline',
+    synonyms: ['house tax'],
+  },
+  { key: 'Society', label: 'Society', billLabel: 'Society charges', icon: 'people-outline', synonyms: ['association'] },
 ];
 
 // The key is the number of months between bills.

@@ -3,6 +3,7 @@ import { settleSchedule } from '../../features/payments/services/adjustmentServi
 import { recordPayment } from '../../features/payments/services/paymentService';
 import { createUtilityBill } from '../../features/utilityBills/services/utilityBillService';
 import { createPaymentFixture } from '../../tests/support/paymentFixtures';
+import { readAllPages } from '../../tests/support/readAllPages';
 import { getHomeSummary, listComingUp, listHouseComingUp } from './homeQueries';
 
 const toTuples = (items) => items.map(({ kind, date, amountPaise }) => [kind, date, amountPaise]);
@@ -20,12 +21,15 @@ it('merges construction dues by date, and lists every other balance until nothin
   const billTuple = ['Bill', '2027-01-10', 300];
   const dueTuples = [['Installment', '2027-01-06', 1000], billTuple, ['Installment', '2027-01-14', 1000]];
   expect(await listDashboardTuples()).toEqual([...dueTuples, ['Balance', null, 700]]);
-  expect(toTuples(await listHouseComingUp(deps, { houseId, endDate: '2028-01-07' }))).toEqual([
-    ...dueTuples,
-    ['Installment', '2027-06-01', 1000],
-    ['Balance', '2027-01-06', 3500],
-    ['Balance', null, 700],
-  ]);
+  for (const limit of [1, 3, 4, 6]) {
+    const items = await readAllPages(deps, listHouseComingUp, { houseId, endDate: '2028-01-07', limit });
+    expect(toTuples(items)).toEqual([
+      ...dueTuples,
+      ['Installment', '2027-06-01', 1000],
+      ['Balance', '2027-01-06', 3500],
+      ['Balance', null, 700],
+    ]);
+  }
 
   await recordPayment(deps, { scheduleId, amountPaise: 2000 });
   expect(await listDashboardTuples()).toEqual([billTuple, ['Balance', '2027-06-01', 1500], ['Balance', null, 700]]);

@@ -1,5 +1,6 @@
 // The data of the Home tab and the Home dashboard.
 import sql from 'sql-template-tag';
+import { PAGE_SIZE } from '../../constants/limits';
 import { getBudgetSummary } from '../../features/budget/services/budgetService';
 import { COMING_UP_DAY_COUNT } from '../../features/houses/constants';
 import { mergeUpcomingItems } from '../../features/houses/services/homeScope';
@@ -70,12 +71,17 @@ async function listDashboardItems(deps, house, { endDate, limit }) {
   return [...dueItems, ...(await listBalanceItems(deps, house)).filter(isUnlisted)].slice(0, limit);
 }
 
-/** Lists everything that the house has due up to endDate, followed by all of its construction balances. */
-export function listHouseComingUp(deps, { houseId, endDate }) {
-  return readSnapshot(deps, async (deps) => [
-    ...(await listComingUp(deps, { houseId, endDate })),
-    ...(await listBalanceItems(deps, await getHouse(deps, houseId))),
-  ]);
+/**
+ * Resolves to a page of everything that the house has due up to endDate, followed by all of its construction balances.
+ * The cursor is the index of the page's first item.
+ */
+export function listHouseComingUp(deps, { houseId, endDate, cursor = 0, limit = PAGE_SIZE }) {
+  return readSnapshot(deps, async (deps) => {
+    const endIndex = cursor + limit;
+    const items = await listComingUp(deps, { houseId, endDate, limit: endIndex + 1 });
+    if (items.length <= endIndex) items.push(...(await listBalanceItems(deps, await getHouse(deps, houseId))));
+    return { rows: items.slice(cursor, endIndex), nextCursor: items.length > endIndex ? endIndex : null };
+  });
 }
 
 /** Resolves to `{ house, runningCost, comingUp }`, with at most limit items in comingUp. */

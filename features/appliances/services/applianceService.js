@@ -1,7 +1,9 @@
 // Reads and writes appliances. warrantyEnd is stored as the appliance's main warranty.
 import sql from 'sql-template-tag';
 import { z } from 'zod';
-import { buildSearchCondition } from '../../../services/database/queries';
+import { NO_LIMIT, PAGE_SIZE } from '../../../constants/limits';
+import { buildLimitClause, buildPage, buildSearchCondition, joinConditions } from '../../../services/database/queries';
+import { loadColumnMatcher, matchesCode } from '../../../services/textMatches';
 import { buildDateOrderCheck } from '../../../utils/dateOrder';
 import { getToday } from '../../../utils/dates';
 import {
@@ -67,14 +69,27 @@ export async function createAppliance(deps, fields) {
   return { ...appliance, warrantyEnd };
 }
 
+async function buildQueryCondition(deps, query) {
+  const matchSerial = await loadColumnMatcher(deps, 'appliances', 'serial', matchesCode);
+  return buildSearchCondition(query, (word) => sql`instr(appliances.searchText, ${word}) OR ${matchSerial(word)}`);
+}
+
 /** Lists appliances by name, each with warrantyEnd. Without houseId it lists those of every Completed house. */
-export function listAppliances(deps, { houseId, query = '' }) {
+export async function listAppliances(deps, { houseId, query, cursor, limit = NO_LIMIT }) {
   return deps.database.getAll(sql`
     SELECT appliances.id, houseId, appliances.name, brand, model, serial, purchaseDate, pricePaise, appliances.note,
       (SELECT "end" FROM warranties WHERE applianceId = appliances.id AND isMain) AS warrantyEnd,
       EXISTS (SELECT 1 FROM warranties WHERE applianceId = appliances.id AND NOT isMain AND "end" >= ${getToday(deps)})
         AS hasFurtherWarranty
     FROM ${buildHomeSource('appliances', houseId)}
-    WHERE ${buildSearchCondition(query, (word) => sql`instr(appliances.searchText, ${word})`)}
-    ORDER BY appliances.name COLLATE NOCASE, appliances.id`);
+    WHERE ${joinConditions([
+      query && (await buildQueryCondition(deps, query)),
+      cursor && sql`(appliances.name COLLATE NOCASE, appliances.id) > (${cursor.name}, ${cursor.id})`,
+    ])}
+    ORDER BY appliances.name COLLATE NOCASE, appliances.id ${buildLimitClause(limit)}`);
+}
+
+/** Resolves to a page of listAppliances. */
+export async function listAppliancePage(deps, { limit = PAGE_SIZE, ...filter }) {
+  return buildPage(await listAppliances(deps, { ...filter, limit }), limit, ({ name, id }) => ({ name, id }));
 }

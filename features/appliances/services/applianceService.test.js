@@ -1,4 +1,5 @@
 import { createDraftImage, listStoredFiles } from '../../../tests/support/testDeps';
+import { readAllPages } from '../../../tests/support/readAllPages';
 import { createTestHome } from '../../../tests/support/testHome';
 import { formatDate } from '../../../utils/dates';
 import { listExpenses } from '../../expenses/services/expenseQueries';
@@ -11,7 +12,7 @@ import { listMaintenanceEntries, listUpcomingServices } from '../../maintenance/
 import { createMaintenanceEntry } from '../../maintenance/services/maintenanceService';
 import { listWarranties } from '../../warranties/services/warrantyQueries';
 import { createWarranty } from '../../warranties/services/warrantyService';
-import { applianceRecord, createAppliance, listAppliances } from './applianceService';
+import { applianceRecord, createAppliance, listAppliancePage, listAppliances } from './applianceService';
 
 let deps, houseId, setToday;
 
@@ -77,5 +78,13 @@ it('shows 1 April in both time zones for records saved at 00:30 in India', async
       (await applianceRecord.getFormValues(deps, id)).purchaseDate,
     ];
     expect(dates.map(formatDate)).toEqual(Array(3).fill('1 Apr 2026'));
+  }
+});
+
+it('pages by name in any letter case, and lists equal names once each', async () => {
+  for (const name of ['fan', 'Geyser', 'Fan', 'chimney', 'fan']) await createAppliance(deps, { houseId, name });
+  for (const limit of [1, 2, 5]) {
+    const rows = await readAllPages(deps, listAppliancePage, { houseId, limit });
+    expect(rows.map((row) => row.name)).toEqual(['chimney', 'fan', 'Fan', 'fan', 'Geyser']);
   }
 });

@@ -1,6 +1,7 @@
 // Money received for a house: savings, family money and loan releases.
 import sql from 'sql-template-tag';
 import { z } from 'zod';
+import { joinConditions } from '../../../services/database/queries';
 import { readSnapshot } from '../../../services/database/transactions';
 import { sumBy } from '../../../utils/collections';
 import { getToday } from '../../../utils/dates';
@@ -25,14 +26,20 @@ export const fundReceiptRecord = defineHouseRecord({
 
 export const createFundReceipt = fundReceiptRecord.create;
 
+/** Lists the receipts of houseId or, without it, of every house, newest first. */
+export function listFundReceipts(deps, houseId) {
+  return deps.database.getAll(sql`
+    SELECT * FROM fundReceipts WHERE ${joinConditions([houseId && sql`houseId = ${houseId}`])}
+    ORDER BY date DESC, id DESC`);
+}
+
 /**
  * Resolves to `{ receipts, receivedPaise, spentPaise, inHandPaise }`, with the newest receipt first.
  * @param knownSpentPaise The sum of expenses, if the caller has read it in the same snapshot.
  */
 export function getFundSummary(deps, houseId, knownSpentPaise) {
   return readSnapshot(deps, async (deps) => {
-    const receipts = await deps.database.getAll(sql`
-      SELECT * FROM fundReceipts WHERE houseId = ${houseId} ORDER BY date DESC, id DESC`);
+    const receipts = await listFundReceipts(deps, houseId);
     const receivedPaise = sumBy(receipts, 'amountPaise');
     const spentPaise = knownSpentPaise ?? (await getSpentPaise(deps, houseId));
     return { receipts, receivedPaise, spentPaise, inHandPaise: receivedPaise - spentPaise };

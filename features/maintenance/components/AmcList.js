@@ -2,9 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import RecordList from '../../../components/common/RecordList';
 import { ROUTES } from '../../../constants/routes';
-import useLiveQuery from '../../../hooks/useLiveQuery';
+import usePagedQuery from '../../../hooks/usePagedQuery';
 import useToday from '../../../hooks/useToday';
-import { listAmcs } from '../services/amcService';
+import { listAmcPage } from '../services/amcService';
 import AmcRow from './AmcRow';
 
 const NO_AMCS = {
@@ -16,7 +16,7 @@ const NO_AMCS = {
 export default function AmcList({ houseId, ...listProps }) {
   const navigation = useNavigation();
   const today = useToday();
-  const amcQuery = useLiveQuery(listAmcs, { houseId });
+  const amcQuery = usePagedQuery(listAmcPage, { houseId });
   return (
     <RecordList
       {...listProps}

@@ -1,9 +1,9 @@
 // Reads and writes annual maintenance contracts.
 import sql from 'sql-template-tag';
 import { z } from 'zod';
-import { MAX_DATE, NO_LIMIT } from '../../../constants/limits';
+import { MAX_DATE, NO_LIMIT, PAGE_SIZE } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
-import { buildLimitClause, joinConditions } from '../../../services/database/queries';
+import { buildLimitClause, buildPage, joinConditions } from '../../../services/database/queries';
 import { getRecord } from '../../../services/database/records';
 import { buildDateOrderCheck } from '../../../utils/dateOrder';
 import { addCalendarDays, countDaysBetween, countMonthsBetween, getPeriodEnd, getToday } from '../../../utils/dates';
@@ -89,7 +89,7 @@ export function describeAmc(amc) {
 }
 
 /** Lists AMCs, the latest end first. startDate and endDate bound the start, the date on which the amount counts. */
-export function listAmcs(deps, { houseId, applianceId, startDate, endDate }) {
+export function listAmcs(deps, { houseId, applianceId, startDate, endDate, cursor, limit = NO_LIMIT }) {
   return deps.database.getAll(sql`
     SELECT amcs.id, houseId, category, provider, start, "end", amountPaise, isDismissed, note,
       ${APPLIANCE_NAME} AS applianceName, ${RENEWED_CONDITION} AS isRenewed
@@ -98,8 +98,14 @@ export function listAmcs(deps, { houseId, applianceId, startDate, endDate }) {
       applianceId && sql`applianceId = ${applianceId}`,
       startDate && sql`start >= ${startDate}`,
       endDate && sql`start <= ${endDate}`,
+      cursor && sql`("end", amcs.id) < (${cursor.end}, ${cursor.id})`,
     ])}
-    ORDER BY "end" DESC, amcs.id DESC`);
+    ORDER BY "end" DESC, amcs.id DESC ${buildLimitClause(limit)}`);
+}
+
+/** Resolves to a page of listAmcs. */
+export async function listAmcPage(deps, { limit = PAGE_SIZE, ...filter }) {
+  return buildPage(await listAmcs(deps, { ...filter, limit }), limit, ({ end, id }) => ({ end, id }));
 }
 
 /** Lists the ends of the AMCs that are neither renewed nor dismissed, as upcoming items of the kind `Amc`. */

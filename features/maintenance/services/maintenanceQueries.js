@@ -2,8 +2,18 @@
 import sql from 'sql-template-tag';
 import { MAX_DATE, NO_LIMIT, PAGE_SIZE } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
-import { buildLimitClause, buildPage, buildSearchCondition, joinConditions } from '../../../services/database/queries';
+import {
+  buildLimitClause,
+  buildPage,
+  buildSearchCondition,
+  buildValueList,
+  joinConditions,
+} from '../../../services/database/queries';
+import { loadColumnMatcher } from '../../../services/textMatches';
+import { parseRupeesToPaise } from '../../../utils/money';
+import { filterOptions } from '../../../utils/text';
 import { buildHomeSource } from '../../houses/services/homeScope';
+import { MAINTENANCE_CATEGORIES } from '../constants';
 import { buildAmcCoverCondition } from './coverage';
 import { APPLIANCE_NAME, describeSubject, getCategory } from './subjects';
 
@@ -19,20 +29,25 @@ const ACTIVITY_CATEGORY_KEYS = [
 
 const OPEN_CONDITION = sql`nextServiceDate IS NOT NULL AND successorId IS NULL AND NOT isDismissed`;
 
-/** A word matches the category, the note, the appliance or the vendor. */
-function buildWordCondition(word) {
-  return sql`instr(maintenanceEntries.searchText, ${word}) OR instr(lower(deletedApplianceName), ${word})
-    OR applianceId IN (SELECT id FROM appliances WHERE instr(searchText, ${word}))
-    OR contactId IN (SELECT id FROM contacts WHERE instr(searchText, ${word}))`;
+/** A word matches the category or one of its synonyms, the note, the appliance, the vendor or the cost. */
+async function buildQueryCondition(deps, query) {
+  const matchDeletedName = await loadColumnMatcher(deps, 'maintenanceEntries', 'deletedApplianceName');
+  return buildSearchCondition(query, (word) => {
+    const categoryKeys = filterOptions(MAINTENANCE_CATEGORIES, word).map((category) => category.key);
+    return sql`instr(maintenanceEntries.searchText, ${word}) OR ${matchDeletedName(word)}
+      OR category IN ${buildValueList(categoryKeys)} OR costPaise = ${Math.abs(parseRupeesToPaise(word)) || null}
+      OR applianceId IN (SELECT id FROM appliances WHERE instr(searchText, ${word}))
+      OR contactId IN (SELECT id FROM contacts WHERE instr(searchText, ${word}))`;
+  });
 }
 
-function buildSource({ houseId, category, applianceId, startDate, endDate, query }) {
+async function buildSource(deps, { houseId, category, applianceId, startDate, endDate, query }) {
   return sql`FROM ${buildHomeSource('maintenanceEntries', houseId)} WHERE ${joinConditions([
     category && sql`category = ${category}`,
     applianceId && sql`applianceId = ${applianceId}`,
     startDate && sql`date >= ${startDate}`,
     endDate && sql`date <= ${endDate}`,
-    query && buildSearchCondition(query, buildWordCondition),
+    query && (await buildQueryCondition(deps, query)),
   ])}`;
 }
 
@@ -42,17 +57,17 @@ export async function listMaintenanceEntries(deps, { cursor, limit = PAGE_SIZE, 
     SELECT maintenanceEntries.id, houseId, category, date, costPaise, nextServiceDate, note,
       ${APPLIANCE_NAME} AS applianceName, (SELECT name FROM contacts WHERE id = contactId) AS vendorName,
       EXISTS (SELECT 1 FROM attachments WHERE maintenanceEntryId = maintenanceEntries.id) AS hasBill
-    ${buildSource(filter)}
+    ${await buildSource(deps, filter)}
       AND ${joinConditions([cursor && sql`(date, maintenanceEntries.id) < (${cursor.date}, ${cursor.id})`])}
     ORDER BY date DESC, maintenanceEntries.id DESC ${buildLimitClause(limit)}`);
   return buildPage(entries, limit, ({ date, id }) => ({ date, id }));
 }
 
 /** Lists `{ year, costPaise, entryCount }` of the entries that match filter. */
-export function listMaintenanceYearTotals(deps, filter) {
+export async function listMaintenanceYearTotals(deps, filter) {
   return deps.database.getAll(sql`
     SELECT substr(date, 1, 4) AS year, sum(costPaise) AS costPaise, count(*) AS entryCount
-    ${buildSource(filter)} GROUP BY year`);
+    ${await buildSource(deps, filter)} GROUP BY year`);
 }
 
 function describeNextService({ applianceName, category, note }) {
@@ -75,7 +90,7 @@ export async function listUpcomingServices(deps, { houseId, applianceId, endDate
       substr(note, 1, 80) AS note, ${APPLIANCE_NAME} AS applianceName,
       (SELECT name FROM contacts WHERE id = contactId) AS vendorName,
       EXISTS (SELECT 1 FROM amcs WHERE ${coverCondition}) AS isUnderAmc
-    ${buildSource({ houseId, applianceId })} AND ${OPEN_CONDITION} AND nextServiceDate <= ${endDate}
+    ${await buildSource(deps, { houseId, applianceId })} AND ${OPEN_CONDITION} AND nextServiceDate <= ${endDate}
     ORDER BY nextServiceDate ${buildLimitClause(limit)}`);
   return entries.map((entry) => ({
     ...entry,

@@ -1,8 +1,16 @@
+import { readAllPages } from '../../../tests/support/readAllPages';
 import { createTestHome } from '../../../tests/support/testHome';
 import { createAppliance } from '../../appliances/services/applianceService';
 import { createContact } from '../../contacts/services/contactService';
 import { createWarranty } from '../../warranties/services/warrantyService';
-import { amcRecord, createAmc, dismissAmcRenewal, getAmcRenewalFields, listUpcomingAmcs } from './amcService';
+import {
+  amcRecord,
+  createAmc,
+  dismissAmcRenewal,
+  getAmcRenewalFields,
+  listAmcPage,
+  listUpcomingAmcs,
+} from './amcService';
 import { getCoverage } from './coverage';
 import { findOpenService, listMaintenanceEntries, listUpcomingServices } from './maintenanceQueries';
 import {
@@ -75,6 +83,14 @@ describe('AMC', () => {
     expect(await listDates(listUpcomingAmcs)).toEqual([expectedEnd]);
     await amcRecord.remove(deps, renewal.id);
     expect(await listDates(listUpcomingAmcs)).toEqual([end]);
+  });
+
+  it('pages by end date, latest first', async () => {
+    for (const [provider, end] of Object.entries({ A: '2028-01-01', B: '2029-01-01', C: '2028-01-01' })) {
+      await createAmc(deps, { houseId, provider, end });
+    }
+    const rows = await readAllPages(deps, listAmcPage, { houseId, limit: 2 });
+    expect(rows.map((row) => row.provider)).toEqual(['B', 'C', 'A']);
   });
 
   it('is not upcoming once its appliance has a later AMC, or once it is dismissed', async () => {

@@ -22,7 +22,7 @@ export const parkingSlotRecord = defineHouseRecord({
 
 export const createParkingSlot = parkingSlotRecord.create;
 
-/** Lists the slots of the house, oldest first. */
+/** Lists the slots of houseId or, without it, of every Completed house, oldest first. */
 export function listParkingSlots(deps, houseId) {
   return deps.database.getAll(sql`
     SELECT parkingSlots.* FROM ${buildHomeSource('parkingSlots', houseId)} ORDER BY parkingSlots.id`);

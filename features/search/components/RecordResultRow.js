@@ -4,11 +4,18 @@ import HighlightedText from '../../../components/common/HighlightedText';
 import ListRow from '../../../components/common/ListRow';
 import Touchable from '../../../components/common/Touchable';
 import { SPACING } from '../../../constants/theme';
+import { matchesCode } from '../../../services/textMatches';
 import { formatDate } from '../../../utils/dates';
 import { buildExcerpt, buildMatchPattern, splitAtMatches } from '../../../utils/highlights';
 import { formatRupees } from '../../../utils/money';
-import { joinDetails } from '../../../utils/text';
+import { buildSearchText, joinDetails } from '../../../utils/text';
 import { getResultContent } from './resultContent';
+
+/** A phone number or a code that was typed with other separators is marked as it is stored. */
+function listMarkedWords({ searchWords, isPhoneMatch, phone }, codeText) {
+  const isCodeMatch = searchWords.some((word) => !codeText.includes(word) && matchesCode(codeText, word));
+  return [...searchWords, isPhoneMatch && phone, isCodeMatch && codeText].filter(Boolean);
+}
 
 export default function RecordResultRow({ row, hasHouseName, onPress }) {
   const {
@@ -19,10 +26,10 @@ export default function RecordResultRow({ row, hasHouseName, onPress }) {
     amountPaise,
     texts,
     hiddenTexts,
+    code,
     ...rowProps
   } = getResultContent(row);
-  // A phone number matches with any spacing, so it is marked as it is stored.
-  const words = row.isPhoneMatch ? [...row.searchWords, row.phone] : row.searchWords;
+  const words = listMarkedWords(row, buildSearchText(code));
   const pattern = buildMatchPattern(words);
   const excerpt = buildExcerpt(words, texts, hiddenTexts);
   const context = joinDetails(hasHouseName && row.houseName, row.isArchived && 'Archived');

@@ -6,6 +6,7 @@ import { findOption } from '../../../utils/collections';
 import { formatDate, formatPeriod } from '../../../utils/dates';
 import { fromThousandths } from '../../../utils/quantities';
 import ApplianceRow from '../../appliances/components/ApplianceRow';
+import { FUND_SOURCES } from '../../budget/constants';
 import EstimateRow from '../../calculators/components/EstimateRow';
 import { CALCULATORS } from '../../calculators/services/definitions';
 import { toContactOption } from '../../contacts/services/contactOptions';
@@ -13,8 +14,10 @@ import { EXPENSE_CATEGORIES } from '../../expenses/constants';
 import { describeAmc } from '../../maintenance/services/amcService';
 import { describeSubject, getCategory } from '../../maintenance/services/subjects';
 import { formatStockChange, formatStockQuantity } from '../../materials/services/materialText';
+import { VEHICLE_TYPES } from '../../parking/constants';
 import { describeCategories } from '../../payments/services/paymentText';
 import { getStageLabel } from '../../photos/services/photoText';
+import { describeBill as describeUtilityBill, toConnectionOption } from '../../utilityBills/services/connectionService';
 import WarrantyRow from '../../warranties/components/WarrantyRow';
 
 function describeBill({ date, amountPaise, vendorName, note }, categoryKeys) {
@@ -38,6 +41,8 @@ function describeService(row, vendorName) {
   return { icon, texts: [vendorName, row.note], hiddenTexts: describeSubject(row) === label ? [] : [label] };
 }
 
+const formatConsumerNumber = ({ consumerNumber }) => consumerNumber && `Consumer number ${consumerNumber}`;
+
 const CONTENT_BUILDERS = {
   Contact: describeContact,
   Material: ({ name, stock, unit }) => ({ icon: 'cube-outline', title: name, value: formatStockQuantity(stock, unit) }),
@@ -45,6 +50,7 @@ const CONTENT_BUILDERS = {
     RowComponent: ApplianceRow,
     appliance,
     title: appliance.name,
+    code: appliance.serial,
     texts: [appliance.brand, appliance.model, appliance.serial && `Serial ${appliance.serial}`],
     hiddenTexts: [appliance.note],
   }),
@@ -62,6 +68,10 @@ const CONTENT_BUILDERS = {
       purchase,
       purchase.parts.map((part) => part.category),
     ),
+  FundReceipt: ({ source, date, amountPaise, note }) => {
+    const { icon, label } = findOption(FUND_SOURCES, source);
+    return { icon, title: label, date, amountPaise, texts: [note] };
+  },
   DiaryEntry: ({ date, workDone, issues, visitors }) => ({
     icon: 'book-outline',
     title: formatDate(date),
@@ -97,7 +107,24 @@ const CONTENT_BUILDERS = {
     ...describeService(amc, amc.provider),
     title: describeAmc(amc),
     caption: formatPeriod(amc.start, amc.end),
+    amountPaise: amc.amountPaise,
   }),
+  UtilityConnection: (connection) => {
+    const { icon, label } = toConnectionOption(connection);
+    return { icon, title: label, code: connection.consumerNumber, texts: [formatConsumerNumber(connection)] };
+  },
+  UtilityBill: (bill) => ({
+    ...describeUtilityBill(bill),
+    caption: formatPeriod(bill.periodStart, bill.periodEnd),
+    amountPaise: bill.amountPaise,
+    code: bill.consumerNumber,
+    texts: [bill.note],
+    hiddenTexts: [bill.consumerNumber],
+  }),
+  ParkingSlot: ({ label, vehicleType, vehicleNo }) => {
+    const { icon, label: typeLabel } = findOption(VEHICLE_TYPES, vehicleType);
+    return { icon, title: label, code: vehicleNo, texts: [typeLabel, vehicleNo] };
+  },
   Estimate: (estimate) => ({
     RowComponent: EstimateRow,
     estimate,
@@ -108,7 +135,8 @@ const CONTENT_BUILDERS = {
 
 /**
  * Returns `{ title, caption, date, amountPaise, texts, hiddenTexts, RowComponent }` and further props of RowComponent.
- * Only title is always set. An entry of hiddenTexts is shown only if it has a match.
+ * Only title is always set. An entry of hiddenTexts is shown only if it has a match. A further member, code, is
+ * a number within the texts that matches with any separators.
  */
 export function getResultContent(row) {
   return CONTENT_BUILDERS[row.recordType](row);

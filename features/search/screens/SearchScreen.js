@@ -13,7 +13,8 @@ import { getSearchPreview } from '../services/searchService';
 const NO_QUERY = {
   icon: 'search-outline',
   title: 'Find a bill, a paper or a person',
-  message: 'Type a name, a word from a note or document, an amount like 1.5 lakh, or a phone or serial number.',
+  message:
+    'Type a name, a word from a note or document, an amount like 1.5 lakh, or a phone, serial or vehicle number.',
 };
 const NO_MATCHES = {
   icon: 'search-outline',

@@ -9,6 +9,7 @@ const ROUTE_BUILDERS = {
   Expense: ({ id }) => ({ name: ROUTES.expenseForm, params: { expenseId: id } }),
   Contract: ({ id }) => ({ name: ROUTES.scheduleDetail, params: { scheduleId: id } }),
   Purchase: ({ id }) => ({ name: ROUTES.purchaseForm, params: { purchaseId: id } }),
+  FundReceipt: ({ id }) => ({ name: ROUTES.fundReceiptForm, params: { recordId: id } }),
   DiaryEntry: ({ id }) => ({ name: ROUTES.diaryEntry, params: { entryId: id } }),
   Photo: ({ id, query }) => ({ name: ROUTES.photoViewer, params: { photoId: id, filter: { query } } }),
   StockMove: ({ id, kind }) =>
@@ -18,6 +19,9 @@ const ROUTE_BUILDERS = {
   Warranty: getWarrantyRoute,
   MaintenanceEntry: ({ id }) => ({ name: ROUTES.maintenanceForm, params: { recordId: id } }),
   Amc: ({ id }) => ({ name: ROUTES.amcForm, params: { recordId: id } }),
+  UtilityConnection: ({ id }) => ({ name: ROUTES.connectionDetail, params: { connectionId: id } }),
+  UtilityBill: ({ id }) => ({ name: ROUTES.utilityBillForm, params: { recordId: id } }),
+  ParkingSlot: ({ id }) => ({ name: ROUTES.parkingForm, params: { recordId: id } }),
   Estimate: ({ id }) => ({ name: ROUTES.estimate, params: { estimateId: id } }),
 };
 

@@ -1,16 +1,42 @@
+import { readAllPages } from '../../../tests/support/readAllPages';
 import { createSearchableHouse } from '../../../tests/support/searchFixtures';
 import { createTestDeps } from '../../../tests/support/testDeps';
-import { updateHouse } from '../../houses/services/houseService';
+import { createFundReceipt } from '../../budget/services/fundReceiptService';
+import { completeHouse, updateHouse } from '../../houses/services/houseService';
+import { createParkingSlot } from '../../parking/services/parkingService';
+import { createUtilityConnection } from '../../utilityBills/services/connectionService';
+import { createUtilityBill } from '../../utilityBills/services/utilityBillService';
 import { RECORD_TYPES } from '../constants';
 import { getSearchPreview, listSearchMatches, searchRecords } from './searchService';
 
 const ALL_TYPES = RECORD_TYPES.map(({ key }) => key);
-const HOME_TYPES = ['Appliance', 'Warranty', 'MaintenanceEntry', 'Amc'];
+const HOME_TYPES = [
+  'Appliance',
+  'Warranty',
+  'MaintenanceEntry',
+  'Amc',
+  'UtilityConnection',
+  'UtilityBill',
+  'ParkingSlot',
+];
 const DATES = ['2027-01-04', '2027-01-02', '2027-01-03'];
 
 let deps;
-const addHouse = (name, dates) => createSearchableHouse(deps, { name, text: 'Verandah Kolam', dates });
 const listTypes = async (filter) => (await searchRecords(deps, filter)).map((row) => row.recordType);
+
+async function addHouse(name, dates = ['2027-01-05']) {
+  const text = 'Verandah Kolam';
+  const houseId = await createSearchableHouse(deps, { name, text, dates });
+  await updateHouse(deps, houseId, { status: 'UnderConstruction' });
+  for (const date of dates) await createFundReceipt(deps, { houseId, date, amountPaise: 100, note: text });
+  await completeHouse(deps, { houseId });
+  for (const dueDate of dates) {
+    await createUtilityConnection(deps, { houseId, label: text, consumerNumber: '05-123' });
+    await createUtilityBill(deps, { houseId, dueDate, amountPaise: 100, note: text });
+    await createParkingSlot(deps, { houseId, label: text });
+  }
+  return houseId;
+}
 
 beforeEach(async () => {
   deps = await createTestDeps();
@@ -49,12 +75,8 @@ it('pages through each match once, also when houses share dates', async () => {
   for (const limit of [1, 2, 3, 5]) {
     const actualIds = [];
     for (const recordType of ALL_TYPES) {
-      let cursor;
-      do {
-        const page = await listSearchMatches(deps, { recordType, query: 'kolam', cursor, limit });
-        actualIds.push(...page.rows.map((row) => row.id));
-        cursor = page.nextCursor;
-      } while (cursor);
+      const rows = await readAllPages(deps, listSearchMatches, { recordType, query: 'kolam', limit });
+      actualIds.push(...rows.map((row) => row.id));
     }
     expect(actualIds).toEqual(allRows.map((row) => row.id));
   }

@@ -1,22 +1,28 @@
 // One search source per key of RECORD_TYPES. A source resolves to `{ rows, nextCursor }`. It takes deps and a request,
 // `{ query, queryVariants, houseId, houseIds, cursor, limit }`; houseIds is `[houseId]` or, without houseId, every id.
-import { sortByKey } from '../../../utils/collections';
+import { findOption, sortByKey } from '../../../utils/collections';
 import { addCalendarDays } from '../../../utils/dates';
-import { buildSearchText, splitSearchWords } from '../../../utils/text';
-import { listAppliances } from '../../appliances/services/applianceService';
+import { listAppliancePage } from '../../appliances/services/applianceService';
+import { FUND_SOURCES } from '../../budget/constants';
+import { listFundReceipts } from '../../budget/services/fundReceiptService';
 import { listEstimates } from '../../calculators/services/estimateService';
 import { filterContacts } from '../../contacts/services/contactOptions';
 import { listContacts } from '../../contacts/services/contactService';
 import { listDiaryEntries } from '../../diary/services/diaryQueries';
 import { searchDocuments } from '../../documents/services/documentQueries';
 import { listExpenses } from '../../expenses/services/expenseQueries';
-import { describeAmc, listAmcs } from '../../maintenance/services/amcService';
-import { listMaintenanceEntries } from '../../maintenance/services/maintenanceQueries';
-import { buildSubjectSearchText } from '../../maintenance/services/subjects';
 import { listPhotos } from '../../photos/services/photoQueries';
-import { filterWarranties, listWarranties } from '../../warranties/services/warrantyQueries';
+import {
+  searchAmcs,
+  searchConnections,
+  searchMaintenanceEntries,
+  searchParkingSlots,
+  searchUtilityBills,
+  searchWarranties,
+} from './homeSources';
 import { searchMaterials, searchStockMoves } from './materialSources';
 import { searchContracts, searchPurchases } from './paymentSources';
+import { filterRows } from './rowMatches';
 import { mergeDatedRows, removeDuplicateRows, slicePage } from './searchPages';
 
 /** Returns a source for listPage, a paged query that covers every house when it has no houseId. */
@@ -47,33 +53,26 @@ async function searchContacts(deps, request) {
   return { rows: rows.map((contact) => ({ ...contact, isPhoneMatch: isPhoneMatch(contact) })), nextCursor };
 }
 
-async function searchAppliances(deps, { houseId, query, ...request }) {
-  return slicePage(await listAppliances(deps, { houseId, query }), request);
-}
-
-async function searchWarranties(deps, { houseId, query, ...request }) {
-  return slicePage(filterWarranties(await listWarranties(deps, { houseId }), query).reverse(), request);
-}
-
-async function searchAmcs(deps, { houseId, query, ...request }) {
-  const words = splitSearchWords(query);
-  const matches = (await listAmcs(deps, { houseId })).filter((amc) => {
-    const searchText = buildSearchText(describeAmc(amc), buildSubjectSearchText(amc));
-    return words.every((word) => searchText.includes(word));
-  });
-  return slicePage(matches, request);
+async function searchFundReceipts(deps, request) {
+  const matches = filterRows(await listFundReceipts(deps, request.houseId), request.queryVariants, (receipt) => ({
+    texts: [findOption(FUND_SOURCES, receipt.source).label, receipt.note],
+    synonyms: ['money received'],
+    amountPaise: receipt.amountPaise,
+  }));
+  return mergeDatedRows([matches], request);
 }
 
 export const SEARCH_SOURCES = {
   Contact: searchContacts,
   Document: createPagedSource(searchDocuments),
   Material: searchMaterials,
-  Appliance: searchAppliances,
+  Appliance: createPagedSource(listAppliancePage),
   Expense: createMergedSource(listExpenses, ({ queryVariants, cursor, limit }) =>
     queryVariants.map((query) => ({ query, cursor, limit })),
   ),
   Contract: searchContracts,
   Purchase: searchPurchases,
+  FundReceipt: searchFundReceipts,
   // The diary's cursor is a date. Another house can have an entry on cursor.date, so that date is read again.
   DiaryEntry: createMergedSource(listDiaryEntries, ({ query, cursor, limit }) => [
     { query, cursor: cursor && addCalendarDays(cursor.date, 1), limit: limit + 1 },
@@ -83,7 +82,10 @@ export const SEARCH_SOURCES = {
   ]),
   StockMove: searchStockMoves,
   Warranty: searchWarranties,
-  MaintenanceEntry: createPagedSource(listMaintenanceEntries),
+  MaintenanceEntry: searchMaintenanceEntries,
   Amc: searchAmcs,
+  UtilityConnection: searchConnections,
+  UtilityBill: searchUtilityBills,
+  ParkingSlot: searchParkingSlots,
   Estimate: createPagedSource(listEstimates),
 };

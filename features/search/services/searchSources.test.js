@@ -1,10 +1,15 @@
 import { createPaymentFixture } from '../../../tests/support/paymentFixtures';
 import { importFakePdf } from '../../../tests/support/testDocuments';
-import { createAppliance } from '../../appliances/services/applianceService';
+import { applianceRecord, createAppliance } from '../../appliances/services/applianceService';
+import { createFundReceipt } from '../../budget/services/fundReceiptService';
 import { createContact } from '../../contacts/services/contactService';
 import { createHouse } from '../../houses/services/houseService';
 import { createAmc } from '../../maintenance/services/amcService';
+import { createMaintenanceEntry } from '../../maintenance/services/maintenanceService';
+import { createParkingSlot } from '../../parking/services/parkingService';
 import { createAdjustment } from '../../payments/services/adjustmentService';
+import { createUtilityConnection } from '../../utilityBills/services/connectionService';
+import { createUtilityBill } from '../../utilityBills/services/utilityBillService';
 import { searchRecords } from './searchService';
 
 let deps, houseId, addExpense, addPurchase, addContract;
@@ -93,8 +98,76 @@ it('finds an appliance by its serial number, and its warranty and AMC by its nam
     warrantyEnd: '2028-01-01',
   });
   await createAmc(deps, { houseId: home.id, applianceId: appliance.id, provider: 'Vaigai Services' });
-  expect(await listValues('gx-4471', 'id')).toEqual([appliance.id]);
+  for (const query of ['gx-4471', 'GX4471', 'gx 4471']) expect(await listValues(query, 'id')).toEqual([appliance.id]);
   expect(await listValues('geyser', 'recordType')).toEqual(['Appliance', 'Warranty', 'Amc']);
   expect(await listValues('geyser warranty', 'recordType')).toEqual(['Warranty']);
   expect(await listValues('geyser amc', 'recordType')).toEqual(['Amc']);
+});
+
+it('finds money received by its source, note and amount', async () => {
+  const { id } = await createFundReceipt(deps, { houseId, source: 'Loan', amountPaise: 50_000_000, note: 'வங்கி' });
+  await createFundReceipt(deps, { houseId, amountPaise: 5_000_000 });
+  for (const query of ['loan', 'வங்கி', '5 lakh', 'received 5,00,000']) {
+    expect(await listValues(query, 'id')).toEqual([id]);
+  }
+});
+
+describe('home records', () => {
+  beforeEach(async () => {
+    houseId = (await createHouse(deps, { name: 'Flat', status: 'Completed' })).id;
+  });
+
+  it.each(['TN 58 AB 1234', 'tn58ab1234', 'TN-58-AB-1234', 'TN.58.AB.1234'])(
+    'finds the vehicle number %s with any separators',
+    async (vehicleNo) => {
+      const { id } = await createParkingSlot(deps, { houseId, label: 'Portico', vehicleNo });
+      await createParkingSlot(deps, { houseId, label: 'Stairs', vehicleNo: 'TN 58 AC 1235' });
+      for (const query of ['TN58AB1234', 'tn 58 ab 1234', 'TN-58-AB-1234', 'tn58 ab1234', 'portico 1234']) {
+        expect(await listValues(query, 'id')).toEqual([id]);
+      }
+    },
+  );
+
+  it('finds a connection and its bills by type, label and consumer number, and a bill by its note', async () => {
+    const connection = await createUtilityConnection(deps, { houseId, label: 'Café', consumerNumber: '05-123-4567' });
+    const bill = await createUtilityBill(deps, { houseId, connectionId: connection.id, amountPaise: 100 });
+    const otherBill = await createUtilityBill(deps, { houseId, type: 'Gas', amountPaise: 0, note: 'Mani’s refill' });
+    for (const query of ['CAFÉ', 'electricity', 'eb', '051234567', '05 123 4567', '05/123/4567']) {
+      expect(await listValues(query, 'id')).toEqual([connection.id, bill.id]);
+    }
+    expect(await listValues("lpg bill mani's", 'id')).toEqual([otherBill.id]);
+    expect(await listValues('café refill', 'id')).toEqual([]);
+  });
+
+  it('finds a service, an AMC and a bill by their amount, and none by a cost of zero', async () => {
+    for (const amountPaise of [1_250_000, 0]) {
+      await createMaintenanceEntry(deps, { houseId, category: 'Painting', costPaise: amountPaise });
+      await createAmc(deps, { houseId, provider: 'Lift Care', amountPaise });
+      await createUtilityBill(deps, { houseId, amountPaise });
+    }
+    const expectedRows = ['MaintenanceEntry', 'Amc', 'UtilityBill'].map((recordType) => ({
+      recordType,
+      isAmountMatch: true,
+    }));
+    for (const query of ['12500', 'Rs. 12,500', '12.5 k']) {
+      expect(await searchRecords(deps, { query })).toMatchObject(expectedRows);
+    }
+    expect(await searchRecords(deps, { houseId, query: '0' })).toEqual([]);
+  });
+
+  it('finds a service and an AMC by a synonym of their category', async () => {
+    await createMaintenanceEntry(deps, { houseId, category: 'PestControl' });
+    await createAmc(deps, { houseId, category: 'PestControl', provider: 'Vaigai Services' });
+    expect(await listValues('termite', 'recordType')).toEqual(['MaintenanceEntry', 'Amc']);
+  });
+
+  it('finds a service and an AMC by the same words before and after their appliance is deleted', async () => {
+    const { id: applianceId } = await createAppliance(deps, { houseId, name: 'Amma’s ÉCLAIR ＭＸ மிக்ஸி' });
+    await createMaintenanceEntry(deps, { houseId, applianceId, category: 'Other' });
+    await createAmc(deps, { houseId, applianceId, provider: 'Vaigai Services' });
+    const query = "amma's éclair mx மிக்ஸி";
+    expect(await listValues(query, 'recordType')).toEqual(['Appliance', 'MaintenanceEntry', 'Amc']);
+    await applianceRecord.remove(deps, applianceId);
+    expect(await listValues(query, 'recordType')).toEqual(['MaintenanceEntry', 'Amc']);
+  });
 });

@@ -43,7 +43,7 @@ export const connectionRecord = defineHouseRecord({
 
 export const createUtilityConnection = connectionRecord.create;
 
-/** Lists the connections of the house, oldest first. */
+/** Lists the connections of houseId or, without it, of every Completed house, oldest first. */
 export function listUtilityConnections(deps, houseId) {
   return deps.database.getAll(sql`
     SELECT utilityConnections.* FROM ${buildHomeSource('utilityConnections', houseId)} ORDER BY utilityConnections.id`);

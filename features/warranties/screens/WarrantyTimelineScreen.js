@@ -11,6 +11,7 @@ import { ROUTES } from '../../../constants/routes';
 import { COLORS } from '../../../constants/theme';
 import useListFilter from '../../../hooks/useListFilter';
 import useLiveQuery from '../../../hooks/useLiveQuery';
+import usePagedQuery from '../../../hooks/usePagedQuery';
 import useToday from '../../../hooks/useToday';
 import { findOption } from '../../../utils/collections';
 import { formatDateHeading } from '../../../utils/dates';
@@ -19,10 +20,9 @@ import { listHouses } from '../../houses/services/houseService';
 import TimelineHeading, { timelineStyles } from '../components/TimelineHeading';
 import WarrantyRow from '../components/WarrantyRow';
 import { EXPIRING_SOON_DAY_COUNT, WARRANTY_STATUSES } from '../constants';
-import { filterWarranties, getWarrantyRoute, listWarranties } from '../services/warrantyQueries';
+import { countHiddenWarranties, getWarrantyRoute, listWarrantyPage } from '../services/warrantyQueries';
 
 const STATUS_OPTIONS = [{ key: null, label: 'All' }, ...WARRANTY_STATUSES];
-const RECENT_EXPIRED_COUNT = 2;
 
 const NO_WARRANTIES = {
   icon: 'shield-checkmark-outline',
@@ -32,26 +32,20 @@ const NO_WARRANTIES = {
 };
 const NO_MATCHES = { icon: 'search-outline', title: 'No warranty matches', message: 'Change a filter or the search.' };
 
-/** Returns `{ rows, hiddenCount }`. Without a status or a query, older expired rows are hidden to keep today in view. */
-function selectRows(warranties, filter) {
-  const query = (filter.query ?? '').trim();
-  const rows = filterWarranties(warranties, query).filter(({ status }) => (filter.status ?? status) === status);
-  const expiredCount = rows.filter((warranty) => warranty.status === 'Expired').length;
-  const hiddenCount = filter.status || query ? 0 : Math.max(0, expiredCount - RECENT_EXPIRED_COUNT);
-  return { rows: rows.slice(hiddenCount), hiddenCount };
-}
-
 export default function WarrantyTimelineScreen({ navigation, route }) {
   const today = useToday();
   const { filter, updateFilter, toggleSearch } = useListFilter({
     houseId: route.params?.houseId ?? null,
     status: null,
   });
-  const warrantyQuery = useLiveQuery(listWarranties, { houseId: filter.houseId });
+  const conditions = { ...filter, query: (filter.query ?? '').trim() };
+  const warrantyQuery = usePagedQuery(listWarrantyPage, conditions);
+  const hiddenCountQuery = useLiveQuery(countHiddenWarranties, conditions);
   const houses = useLiveQuery(listHouses, { isCompleted: true }).data ?? [];
   const houseOptions = houses.map((house) => ({ key: house.id, label: house.name, icon: 'home-outline' }));
 
-  const { rows, hiddenCount } = selectRows(warrantyQuery.data ?? [], filter);
+  const rows = warrantyQuery.data ?? [];
+  const hiddenCount = hiddenCountQuery.data;
   const firstCurrentStatus = rows.find((warranty) => warranty.status !== 'Expired')?.status;
   const todayHeading = (
     <TimelineHeading label={formatDateHeading(today, today)} tone="accent" color={COLORS.accent} hasRule />
@@ -75,7 +69,7 @@ export default function WarrantyTimelineScreen({ navigation, route }) {
       subtitle={findOption(houseOptions, filter.houseId)?.label ?? 'All houses and appliances'}
       actions={[{ icon: 'search-outline', label: 'Search warranties', onPress: toggleSearch }]}
       query={warrantyQuery}
-      rows={warrantyQuery.data ? rows : null}
+      headerQueries={[hiddenCountQuery]}
       toolbar={
         <>
           {filter.query !== null && (
@@ -125,7 +119,8 @@ export default function WarrantyTimelineScreen({ navigation, route }) {
         <WarrantyRow warranty={warranty} subtitle={warranty.houseName} onPress={() => openWarranty(warranty)} />
       )}
       listFooter={
-        rows.length > 0 && (
+        rows.length > 0 &&
+        !warrantyQuery.loadNext && (
           <>
             {!firstCurrentStatus && <View style={timelineStyles.item}>{todayHeading}</View>}
             <Footnote
@@ -136,7 +131,7 @@ export default function WarrantyTimelineScreen({ navigation, route }) {
           </>
         )
       }
-      emptyState={warrantyQuery.data?.length > 0 ? NO_MATCHES : NO_WARRANTIES}
+      emptyState={conditions.status || conditions.query ? NO_MATCHES : NO_WARRANTIES}
       addLabel="Add warranty"
       onAdd={addWarranty}
     />

@@ -1,7 +1,15 @@
+import { readAllPages } from '../../../tests/support/readAllPages';
 import { createTestHome } from '../../../tests/support/testHome';
+import { addCalendarDays } from '../../../utils/dates';
 import { createAppliance } from '../../appliances/services/applianceService';
 import { createHouse } from '../../houses/services/houseService';
-import { describeRemainingDays, listUpcomingWarranties, listWarranties } from './warrantyQueries';
+import {
+  countHiddenWarranties,
+  describeRemainingDays,
+  listUpcomingWarranties,
+  listWarranties,
+  listWarrantyPage,
+} from './warrantyQueries';
 import { createWarranty } from './warrantyService';
 
 let deps, houseId, setToday;
@@ -51,4 +59,21 @@ it.each([
   [1499, '4 years left'],
 ])('describes %i remaining days as %j', (dayCount, expectedText) => {
   expect(describeRemainingDays(dayCount)).toBe(expectedText);
+});
+
+it('pages the timeline from the last two expired warranties, or through all that match a filter', async () => {
+  for (const dayCount of [31, -9, 0, -1, 30, -5, 30, -2]) {
+    await createWarranty(deps, { houseId, item: `Roof ${dayCount}`, end: addCalendarDays('2027-01-07', dayCount) });
+  }
+  for (const [filter, expectedHiddenCount, expectedDayCounts] of [
+    [{}, 2, [-2, -1, 0, 30, 30, 31]],
+    [{ status: 'Expired' }, 0, [-9, -5, -2, -1]],
+    [{ status: 'ExpiringSoon' }, 0, [0, 30, 30]],
+    [{ status: 'Ok' }, 0, [31]],
+    [{ query: 'roof warranty -9' }, 0, [-9]],
+  ]) {
+    const rows = await readAllPages(deps, listWarrantyPage, { ...filter, limit: 2 });
+    expect(rows.map((row) => row.remainingDayCount)).toEqual(expectedDayCounts);
+    expect(await countHiddenWarranties(deps, filter)).toBe(expectedHiddenCount);
+  }
 });

@@ -7,6 +7,9 @@ import {
   getMonthRange,
 } from '../../../utils/dates';
 
+// A skip follows a small correction of firstDueDate. It must not move to another bill when repeatMonthCount changes.
+const MAX_SKIP_OFFSET_DAY_COUNT = 15;
+
 function getCycleDate({ firstDueDate, repeatMonthCount }, cycleIndex) {
   return addCalendarMonths(firstDueDate, cycleIndex * repeatMonthCount);
 }
@@ -26,6 +29,11 @@ export function getNearestCycleIndex(connection, date) {
   return elapsedDayCount <= remainingDayCount ? cycleIndex : cycleIndex + 1;
 }
 
+function isSkipApplicable(connection, skippedDate) {
+  const cycleDate = getCycleDate(connection, getNearestCycleIndex(connection, skippedDate));
+  return Math.abs(countDaysBetween(cycleDate, skippedDate)) <= MAX_SKIP_OFFSET_DAY_COUNT;
+}
+
 /**
  * Lists `{ date, isSkipped }` of each cycle up to endDate that has no bill. Of the cycles that are due by today only the
  * last counts, so bills that were never entered do not accumulate.
@@ -34,7 +42,7 @@ export function getNearestCycleIndex(connection, date) {
 export function listOpenCycles(connection, today, endDate) {
   const toIndexes = (dates) => new Set(dates.map((date) => getNearestCycleIndex(connection, date)));
   const billedIndexes = toIndexes(connection.billDates);
-  const skippedIndexes = toIndexes(connection.skippedDates);
+  const skippedIndexes = toIndexes(connection.skippedDates.filter((date) => isSkipApplicable(connection, date)));
   const lastIndex = getLastCycleIndex(connection, endDate);
   const cycles = [];
   for (let index = Math.max(0, getLastCycleIndex(connection, today)); index <= lastIndex; index += 1) {

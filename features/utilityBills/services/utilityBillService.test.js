@@ -65,6 +65,15 @@ describe('expected bills', () => {
     expect(await listExpectedDates(2)).toEqual(['2027-01-31', '2027-03-31']);
   });
 
+  it('are not skipped in place of a date that a longer interval removes', async () => {
+    const connectionId = await createConnection('2027-01-15');
+    for (const expectedDate of ['2027-02-15', '2027-05-15']) {
+      await setBillSkipped(deps, { connectionId, expectedDate, isSkipped: true });
+    }
+    await connectionRecord.update(deps, connectionId, { repeatMonthCount: 2 });
+    expect(await listExpectedDates(3)).toEqual(['2027-01-15', '2027-03-15', '2027-07-15']);
+  });
+
   it('can be skipped and expected again, also after the first due date moves', async () => {
     const connectionId = await createConnection('2027-01-15');
     await setBillSkipped(deps, { connectionId, expectedDate: '2027-02-15', isSkipped: true });

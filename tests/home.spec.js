@@ -36,6 +36,25 @@ test('a later entry asks whether it was the open service, which can also be dism
   await expect(app.getButton(/^Done:/)).toHaveCount(0);
 });
 
+test('a saved service offers its next one, and its vendor as a chip', async ({ app, houseId }) => {
+  const { id: contactId } = await app.callService('createContact', { houseId, name: 'Aruvi' });
+  await app.callService('createMaintenanceEntry', { houseId, contactId, ...OVERDUE_SERVICE });
+  await app.pressButton('Maintenance');
+  await app.pressButton(/^Plumbing.*1 Oct 2026/);
+  await app.fillInput('Cost', '900');
+  await app.pressButton('Mark the next service done (due 1 Jan 2027)');
+  await app.pressButton('Discard');
+  await expect(app.getButton('Next service: 7 Apr 2027')).toBeVisible();
+  await app.pressButton('Save');
+  await expect(app.getButton(/^Plumbing.*1 Oct 2026/)).toContainText('₹500');
+  await expect(app.getButton(/^Plumbing service/)).toContainText('Due 7 Apr 2027');
+
+  await app.pressButton('Add service or repair');
+  await app.pressButton('Aruvi');
+  await expect(app.getControl('radio', 'Plumbing')).toBeChecked();
+  await expect(app.getButton('Done by: Aruvi')).toBeVisible();
+});
+
 test('Renew starts the next AMC the day after the last one ends', async ({ app }) => {
   await app.pressButton('Maintenance');
   await app.selectChip('AMCs');
@@ -47,6 +66,11 @@ test('Renew starts the next AMC the day after the last one ends', async ({ app }
   await app.pressButton('Back');
 
   await expect(app.getButton(/^Lift Care AMC/)).toContainText('Ends 14 Jan 2027');
+  await app.pressButton(/^Lift Care AMC/);
+  await app.pressButton(/^Open the AMC/);
+  await app.pressButton('Renew this AMC');
+  await expect(app.getButton('Starts: 15 Jan 2027')).toBeVisible();
+  await app.pressButton('Cancel');
   await app.pressButton('Renew: Lift Care AMC');
   await expect(app.getButton('Starts: 15 Jan 2027')).toBeVisible();
   await expect(app.getButton('Ends: 14 Jan 2028')).toBeVisible();
@@ -98,6 +122,17 @@ test('a second bill for one period gets a warning, and the chart shows both', as
   await expect(app.getControl('img', 'Dec 2026: ₹900')).toBeVisible();
   await app.selectChip('Units');
   await expect(app.getControl('img', 'Dec 2026: 170.5 units')).toBeVisible();
+});
+
+test('invalid units can be corrected after a change to a type without units', async ({ app, houseId }) => {
+  await app.navigate('UtilityBillForm', { houseId });
+  await app.fillInput('Amount', '3600');
+  await app.fillInput('Units used', '1,2');
+  await app.selectChip('Society');
+  await app.pressButton('Save');
+  await app.fillInput('Units used', '');
+  await app.pressButton('Save');
+  await expect(app.getButton('Pay: Society charges')).toBeVisible();
 });
 
 test('adds, edits and deletes a parking slot', async ({ app }) => {

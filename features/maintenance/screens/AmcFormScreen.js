@@ -7,10 +7,12 @@ import LengthDateField from '../../../components/forms/LengthDateField';
 import MoneyField from '../../../components/forms/MoneyField';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
+import useLiveQuery from '../../../hooks/useLiveQuery';
 import HouseRecordForm from '../../houses/components/HouseRecordForm';
 import SubjectFields from '../components/SubjectFields';
+import SuccessorNotice from '../components/SuccessorNotice';
 import { AMC_MONTH_COUNTS } from '../constants';
-import { amcRecord, getAmcRenewalFields } from '../services/amcService';
+import { amcRecord, getAmcRenewalFields, isAmcRenewable } from '../services/amcService';
 import { getApplianceSubject } from '../services/subjects';
 
 function DismissalField() {
@@ -20,6 +22,7 @@ function DismissalField() {
 
 export default function AmcFormScreen({ route }) {
   const { houseId, recordId, applianceId, predecessorId } = route.params;
+  const isRenewable = useLiveQuery(isAmcRenewable, recordId).data;
   return (
     <HouseRecordForm
       record={amcRecord}
@@ -30,6 +33,7 @@ export default function AmcFormScreen({ route }) {
         predecessorId ? getAmcRenewalFields(deps, predecessorId) : applianceId && getApplianceSubject(deps, applianceId)
       }
     >
+      {isRenewable && <SuccessorNotice icon="refresh-outline" message="Renew this AMC" />}
       <TextField name="provider" label="Provider" autoCapitalize="words" autoFocus={!recordId && !predecessorId} />
       <SubjectFields houseId={houseId} />
       <Row isEqualWidth>

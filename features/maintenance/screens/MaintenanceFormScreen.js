@@ -1,5 +1,5 @@
 // Adds or edits a service or a repair.
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import Row from '../../../components/common/Row';
 import AttachmentField from '../../../components/forms/AttachmentField';
 import DateField from '../../../components/forms/DateField';
@@ -8,14 +8,17 @@ import MoneyField from '../../../components/forms/MoneyField';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
 import { showDialog } from '../../../components/overlays/dialogs';
+import useLiveQuery from '../../../hooks/useLiveQuery';
+import { findRecord } from '../../../services/database/records';
 import { addCalendarMonths, formatDate } from '../../../utils/dates';
-import ContactField from '../../contacts/components/ContactField';
 import HouseRecordForm from '../../houses/components/HouseRecordForm';
 import CoverageNotice from '../components/CoverageNotice';
+import ServiceVendorField from '../components/ServiceVendorField';
 import SubjectFields from '../components/SubjectFields';
+import SuccessorNotice from '../components/SuccessorNotice';
 import { NEXT_SERVICE_MONTH_COUNTS } from '../constants';
 import { findOpenService } from '../services/maintenanceQueries';
-import { getNextServiceFields, maintenanceRecord } from '../services/maintenanceService';
+import { getNextServiceFields, isSameNextService, maintenanceRecord } from '../services/maintenanceService';
 import { getApplianceSubject } from '../services/subjects';
 
 /** Asks whether a new entry was the open next service of an earlier one. */
@@ -33,21 +36,21 @@ async function confirmPredecessor(deps, entry) {
   return answer && { ...entry, ...answer };
 }
 
-function NextServiceFields() {
-  const { defaultValues } = useFormContext().formState;
-  const isUnchanged = useWatch({ name: 'nextServiceDate' }) === defaultValues.nextServiceDate;
+function NextServiceFields({ storedEntry }) {
+  const [date, nextServiceDate] = useWatch({ name: ['date', 'nextServiceDate'] });
+  const isUnchanged = Boolean(storedEntry) && isSameNextService({ date, nextServiceDate }, storedEntry);
   return (
     <>
       <LengthDateField
         name="nextServiceDate"
         label="Next service"
-        detail={isUnchanged && defaultValues.successorId && 'Done'}
+        detail={isUnchanged && storedEntry.successorId && 'Done'}
         startName="date"
         chipMonthCounts={NEXT_SERVICE_MONTH_COUNTS}
         getDate={addCalendarMonths}
         isOptional
       />
-      {isUnchanged && defaultValues.isDismissed && defaultValues.nextServiceDate && !defaultValues.successorId && (
+      {isUnchanged && storedEntry.isDismissed && storedEntry.nextServiceDate && !storedEntry.successorId && (
         <SwitchField name="isDismissed" label="Dismissed" hint="Switch this off to be reminded again." />
       )}
     </>
@@ -55,7 +58,8 @@ function NextServiceFields() {
 }
 
 export default function MaintenanceFormScreen({ route }) {
-  const { houseId, applianceId, predecessorId } = route.params;
+  const { houseId, recordId, applianceId, predecessorId } = route.params;
+  const storedEntry = useLiveQuery(findRecord, 'maintenanceEntries', recordId).data;
   return (
     <HouseRecordForm
       record={maintenanceRecord}
@@ -68,14 +72,20 @@ export default function MaintenanceFormScreen({ route }) {
       }
       confirmSave={confirmPredecessor}
     >
+      {storedEntry?.nextServiceDate && !storedEntry.successorId && !storedEntry.isDismissed && (
+        <SuccessorNotice
+          icon="checkmark-outline"
+          message={`Mark the next service done (due ${formatDate(storedEntry.nextServiceDate)})`}
+        />
+      )}
       <SubjectFields houseId={houseId} />
       <Row isEqualWidth>
         <DateField name="date" label="Date" />
         <MoneyField name="costPaise" label="Cost" />
       </Row>
       <CoverageNotice houseId={houseId} />
-      <ContactField name="contactId" label="Done by" houseId={houseId} newContactKind="ServiceTechnician" />
-      <NextServiceFields />
+      <ServiceVendorField houseId={houseId} isNew={!recordId} />
+      <NextServiceFields storedEntry={storedEntry} />
       <TextField name="note" label="Note" placeholder="What was done" isGrowing />
       <AttachmentField name="bills" label="Bill" itemLabel="Bill" isPdfAllowed />
     </HouseRecordForm>

@@ -25,6 +25,7 @@ import { APPLIANCE_NAME, buildSubjectColumns, describeSubject, getCategory, link
 // A later AMC of the same appliance is a renewal, also when it was added without Renew.
 const RENEWED_CONDITION = sql`(successorId IS NOT NULL OR EXISTS (
   SELECT 1 FROM amcs AS laterAmcs WHERE laterAmcs.applianceId = amcs.applianceId AND laterAmcs."end" > amcs."end"))`;
+const RENEWABLE_CONDITION = sql`NOT isDismissed AND NOT ${RENEWED_CONDITION}`;
 
 export const amcRecord = defineHouseRecord({
   table: 'amcs',
@@ -67,6 +68,11 @@ export const createAmc = amcRecord.create;
 /** Records that the AMC will not be renewed. */
 export function dismissAmcRenewal(deps, id) {
   return amcRecord.update(deps, id, { isDismissed: true });
+}
+
+/** Resolves to true if the AMC is neither renewed nor dismissed. */
+export async function isAmcRenewable(deps, id) {
+  return Boolean(await deps.database.getValue(sql`SELECT ${RENEWABLE_CONDITION} FROM amcs WHERE id = ${id}`));
 }
 
 /** Resolves to the fields of an AMC of the same length that starts the day after predecessorId ends. */
@@ -114,7 +120,7 @@ export async function listUpcomingAmcs(deps, { houseId, endDate = MAX_DATE, limi
     SELECT amcs.id, houseId, houses.name AS houseName, "end" AS date, category, provider,
       ${APPLIANCE_NAME} AS applianceName
     FROM ${buildHomeSource('amcs', houseId)}
-    WHERE "end" <= ${endDate} AND NOT isDismissed AND NOT ${RENEWED_CONDITION} ORDER BY "end" ${buildLimitClause(limit)}`);
+    WHERE "end" <= ${endDate} AND ${RENEWABLE_CONDITION} ORDER BY "end" ${buildLimitClause(limit)}`);
   return amcs.map((amc) => ({
     ...amc,
     kind: 'Amc',

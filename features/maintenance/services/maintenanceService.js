@@ -2,7 +2,13 @@
 import { z } from 'zod';
 import { getRecord } from '../../../services/database/records';
 import { buildDateOrderCheck } from '../../../utils/dateOrder';
-import { addCalendarMonths, countMonthsBetween, getToday } from '../../../utils/dates';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  countDaysBetween,
+  countMonthsBetween,
+  getToday,
+} from '../../../utils/dates';
 import {
   attachmentsSchema,
   buildMoneySchema,
@@ -14,8 +20,17 @@ import {
 import { assertContactAvailable } from '../../contacts/services/contactService';
 import { assertHouseCompleted } from '../../houses/services/houseGuards';
 import { defineHouseRecord } from '../../houses/services/houseRecords';
-import { MAINTENANCE_CATEGORIES } from '../constants';
+import { MAINTENANCE_CATEGORIES, NEXT_SERVICE_MONTH_COUNTS } from '../constants';
 import { buildSubjectColumns, linkPredecessor } from './subjects';
+
+const HALF_MONTH_DAY_COUNT = 15;
+
+/** Returns true if nextServiceDate is unchanged, or has only followed a correction of the entry's own date. */
+export function isSameNextService(entry, storedEntry) {
+  const hasInterval = (monthCount) =>
+    [entry, storedEntry].every(({ date, nextServiceDate }) => addCalendarMonths(date, monthCount) === nextServiceDate);
+  return entry.nextServiceDate === storedEntry.nextServiceDate || NEXT_SERVICE_MONTH_COUNTS.some(hasInterval);
+}
 
 export const maintenanceRecord = defineHouseRecord({
   table: 'maintenanceEntries',
@@ -52,10 +67,7 @@ export const maintenanceRecord = defineHouseRecord({
     await assertContactAvailable(deps, entry.contactId, entry.houseId);
     const { nextServiceDate } = entry;
     const isRescheduled =
-      storedEntry &&
-      nextServiceDate &&
-      nextServiceDate !== storedEntry.nextServiceDate &&
-      nextServiceDate >= getToday(deps);
+      storedEntry && nextServiceDate && !isSameNextService(entry, storedEntry) && nextServiceDate >= getToday(deps);
     return {
       ...(await buildSubjectColumns(deps, entry)),
       ...(isRescheduled && { successorId: null, isDismissed: entry.isDismissed && !storedEntry.isDismissed }),
@@ -72,12 +84,20 @@ export function dismissNextService(deps, id) {
   return maintenanceRecord.update(deps, id, { isDismissed: true });
 }
 
+/** Adds the entry's interval to startDate: in days if it is under a month, otherwise in the nearest whole months. */
+function addServiceInterval(startDate, { date, nextServiceDate }) {
+  if (countMonthsBetween(date, nextServiceDate) === 0) {
+    return addCalendarDays(startDate, countDaysBetween(date, nextServiceDate));
+  }
+  return addCalendarMonths(startDate, countMonthsBetween(date, addCalendarDays(nextServiceDate, HALF_MONTH_DAY_COUNT)));
+}
+
 /** Resolves to the fields of the entry that does the next service of predecessorId today, at the same interval. */
 export async function getNextServiceFields(deps, predecessorId) {
   const entry = await getRecord(deps, 'maintenanceEntries', predecessorId);
   const { houseId, category, contactId, applianceId, note } = entry;
-  const monthCount = countMonthsBetween(entry.date, entry.nextServiceDate ?? entry.date);
-  const nextServiceDate = monthCount > 0 ? addCalendarMonths(getToday(deps), monthCount) : null;
+  const hasInterval = (entry.nextServiceDate ?? entry.date) > entry.date;
+  const nextServiceDate = hasInterval ? addServiceInterval(getToday(deps), entry) : null;
   const costPaise = entry.costPaise || null;
   return { houseId, category, contactId, applianceId, note, costPaise, nextServiceDate, predecessorId };
 }

@@ -8,6 +8,7 @@ import {
   createAmc,
   dismissAmcRenewal,
   getAmcRenewalFields,
+  isAmcRenewable,
   listAmcPage,
   listUpcomingAmcs,
 } from './amcService';
@@ -19,7 +20,7 @@ import {
   getNextServiceFields,
   maintenanceRecord,
 } from './maintenanceService';
-import { suggestCategory } from './subjects';
+import { listRecentServiceVendors, suggestCategory } from './subjects';
 
 let deps, houseId;
 
@@ -59,6 +60,28 @@ describe('next service', () => {
     }
   });
 
+  it.each([
+    ['2026-12-20', '2027-01-04', '2027-01-22'],
+    ['2026-10-10', '2027-01-05', '2027-04-07'],
+    ['2026-09-25', '2027-01-05', '2027-04-07'],
+    ['2026-01-31', '2026-02-28', '2027-02-07'],
+    ['2027-01-05', '2027-01-05', null],
+  ])('repeats the interval from %s to %s as %s', async (date, nextServiceDate, expectedDate) => {
+    const { id } = await createService({ date, nextServiceDate });
+    expect(await getNextServiceFields(deps, id)).toMatchObject({ nextServiceDate: expectedDate });
+  });
+
+  it('stays done or dismissed when it follows a correction of the service date', async () => {
+    const dates = { date: '2026-11-01', nextServiceDate: '2027-02-01' };
+    const doneEntry = await createService(dates);
+    const dismissedEntry = await createService({ ...dates, isDismissed: true });
+    await createService({ date: '2027-01-07', nextServiceDate: null, predecessorId: doneEntry.id });
+    for (const { id } of [doneEntry, dismissedEntry]) {
+      await maintenanceRecord.update(deps, id, { date: '2026-11-03', nextServiceDate: '2027-02-03' });
+    }
+    expect(await listDates(listUpcomingServices)).toEqual([]);
+  });
+
   it('stays dismissed until it gets a new date', async () => {
     const { id } = await createService();
     await dismissNextService(deps, id);
@@ -81,6 +104,7 @@ describe('AMC', () => {
     const renewal = await createAmc(deps, await getAmcRenewalFields(deps, id));
     expect(renewal).toMatchObject({ provider: 'Provider', start: expectedStart, end: expectedEnd });
     expect(await listDates(listUpcomingAmcs)).toEqual([expectedEnd]);
+    expect([await isAmcRenewable(deps, id), await isAmcRenewable(deps, renewal.id)]).toEqual([false, true]);
     await amcRecord.remove(deps, renewal.id);
     expect(await listDates(listUpcomingAmcs)).toEqual([end]);
   });
@@ -133,6 +157,16 @@ it('suggests a category from whole words of the appliance name', async () => {
   })) {
     expect(await suggestCategory(deps, (await createAppliance(deps, { houseId, name })).id)).toBe(expectedCategory);
   }
+});
+
+it('lists each recent vendor once, with the category of their last entry', async () => {
+  const { id: contactId } = await createContact(deps, { houseId, name: 'Aruvi Plumbing' });
+  await createService({ contactId, category: 'Plumbing', date: '2026-08-01' });
+  await createService({ contactId });
+  await createService({ date: '2026-09-01' });
+  expect(await listRecentServiceVendors(deps, houseId)).toEqual([
+    { contactId, name: 'Aruvi Plumbing', category: 'Plumbing' },
+  ]);
 });
 
 it('filters, searches and pages the entries', async () => {

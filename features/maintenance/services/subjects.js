@@ -1,7 +1,7 @@
 // The subject of a maintenance entry or an AMC: its category and, optionally, an appliance.
 import sql from 'sql-template-tag';
 import { getRecord, updateRecord } from '../../../services/database/records';
-import { findOption } from '../../../utils/collections';
+import { findOption, groupBy } from '../../../utils/collections';
 import { buildSearchText, normalizeSearchText } from '../../../utils/text';
 import { getReferencedRecord } from '../../houses/services/houseRecords';
 import { MAINTENANCE_CATEGORIES } from '../constants';
@@ -58,6 +58,15 @@ export function listRecentCategoryKeys(deps, houseId) {
     SELECT json_group_array(category) FROM (
       SELECT category FROM maintenanceEntries WHERE houseId = ${houseId}
       ORDER BY date DESC, id DESC LIMIT ${RECENT_ENTRY_COUNT})`);
+}
+
+/** Lists `{ contactId, name, category }` for the vendors of the house's latest entries, each with its last category. */
+export async function listRecentServiceVendors(deps, houseId) {
+  const entries = await deps.database.getAll(sql`
+    SELECT contactId, name, category FROM maintenanceEntries AS entries CROSS JOIN contacts ON contacts.id = contactId
+    WHERE entries.houseId = ${houseId} AND NOT isArchived
+    ORDER BY date DESC, entries.id DESC LIMIT ${RECENT_ENTRY_COUNT}`);
+  return [...groupBy(entries, (entry) => entry.contactId).values()].map(([latestEntry]) => latestEntry);
 }
 
 export function buildSubjectSearchText({ category, provider, note }) {

@@ -1,6 +1,6 @@
 // Adds or edits a utility bill.
 import { useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import Row from '../../../components/common/Row';
 import AttachmentField from '../../../components/forms/AttachmentField';
 import ChoiceField from '../../../components/forms/ChoiceField';
@@ -42,6 +42,9 @@ function BillFields({ houseId, isNew }) {
   const [connectionId, type] = useWatch({ name: ['connectionId', 'type'] });
   const connections = useLiveQuery(listUtilityConnections, houseId).data ?? [];
   const [hasOwnDates, setHasOwnDates] = useState(!isNew);
+  // An invalid value blocks Save, so its field shows whatever the type is.
+  const { errors } = useFormState({ name: 'units' });
+  const hasUnitsField = Boolean(errors.units) || findOption(UTILITY_TYPES, type).isMetered;
 
   function keepDates() {
     setHasOwnDates(true);
@@ -79,7 +82,7 @@ function BillFields({ houseId, isNew }) {
         <DateField name="paidDate" label="Paid on" placeholder="Not paid" isOptional />
       </Row>
       <Row isEqualWidth>
-        {findOption(UTILITY_TYPES, type).isMetered && <NumberField name="units" label="Units used" />}
+        {hasUnitsField && <NumberField name="units" label="Units used" />}
         <TextField name="note" label="Note" isGrowing />
       </Row>
       <AttachmentField name="receipts" label="Bill or receipt" itemLabel="Receipt" isPdfAllowed />

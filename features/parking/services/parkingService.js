@@ -1,6 +1,8 @@
 // Reads and writes parking slots.
 import sql from 'sql-template-tag';
 import { z } from 'zod';
+import { NO_LIMIT, PAGE_SIZE } from '../../../constants/limits';
+import { buildLimitClause, buildPage } from '../../../services/database/queries';
 import { buildNameSchema, buildOptionSchema, idSchema, shortTextSchema } from '../../../utils/validation';
 import { buildHomeSource } from '../../houses/services/homeScope';
 import { assertHouseCompleted } from '../../houses/services/houseGuards';
@@ -23,7 +25,13 @@ export const parkingSlotRecord = defineHouseRecord({
 export const createParkingSlot = parkingSlotRecord.create;
 
 /** Lists the slots of houseId or, without it, of every Completed house, oldest first. */
-export function listParkingSlots(deps, houseId) {
+export function listParkingSlots(deps, houseId, { cursor, limit = NO_LIMIT } = {}) {
   return deps.database.getAll(sql`
-    SELECT parkingSlots.* FROM ${buildHomeSource('parkingSlots', houseId)} ORDER BY parkingSlots.id`);
+    SELECT parkingSlots.* FROM ${buildHomeSource('parkingSlots', houseId)}
+    WHERE parkingSlots.id > ${cursor ?? ''} ORDER BY parkingSlots.id ${buildLimitClause(limit)}`);
+}
+
+/** Resolves to a page of listParkingSlots. */
+export async function listParkingSlotPage(deps, { houseId, cursor, limit = PAGE_SIZE }) {
+  return buildPage(await listParkingSlots(deps, houseId, { cursor, limit }), limit, ({ id }) => id);
 }

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import ListRow from '../../../components/common/ListRow';
 import RecordList from '../../../components/common/RecordList';
 import { ROUTES } from '../../../constants/routes';
-import useLiveQuery from '../../../hooks/useLiveQuery';
+import usePagedQuery from '../../../hooks/usePagedQuery';
 import { findOption } from '../../../utils/collections';
 import { joinDetails } from '../../../utils/text';
 import { REPEAT_INTERVALS } from '../constants';
-import { listUtilityConnections, toConnectionOption } from '../services/connectionService';
+import { listConnectionPage, toConnectionOption } from '../services/connectionService';
 
 const NO_CONNECTIONS = {
   icon: 'repeat-outline',
@@ -18,7 +18,7 @@ const NO_CONNECTIONS = {
 
 export default function ConnectionList({ houseId, ...listProps }) {
   const navigation = useNavigation();
-  const connectionQuery = useLiveQuery(listUtilityConnections, houseId);
+  const connectionQuery = usePagedQuery(listConnectionPage, { houseId });
 
   function renderRow(connection) {
     const { icon, label, detail } = toConnectionOption(connection);

@@ -1,6 +1,8 @@
 // Reads and writes utility connections.
 import sql from 'sql-template-tag';
 import { z } from 'zod';
+import { NO_LIMIT, PAGE_SIZE } from '../../../constants/limits';
+import { buildLimitClause, buildPage } from '../../../services/database/queries';
 import { findOption } from '../../../utils/collections';
 import { joinDetails } from '../../../utils/text';
 import { buildOptionSchema, dateSchema, idSchema, shortTextSchema } from '../../../utils/validation';
@@ -44,9 +46,15 @@ export const connectionRecord = defineHouseRecord({
 export const createUtilityConnection = connectionRecord.create;
 
 /** Lists the connections of houseId or, without it, of every Completed house, oldest first. */
-export function listUtilityConnections(deps, houseId) {
+export function listUtilityConnections(deps, houseId, { cursor, limit = NO_LIMIT } = {}) {
   return deps.database.getAll(sql`
-    SELECT utilityConnections.* FROM ${buildHomeSource('utilityConnections', houseId)} ORDER BY utilityConnections.id`);
+    SELECT utilityConnections.* FROM ${buildHomeSource('utilityConnections', houseId)}
+    WHERE utilityConnections.id > ${cursor ?? ''} ORDER BY utilityConnections.id ${buildLimitClause(limit)}`);
+}
+
+/** Resolves to a page of listUtilityConnections. */
+export async function listConnectionPage(deps, { houseId, cursor, limit = PAGE_SIZE }) {
+  return buildPage(await listUtilityConnections(deps, houseId, { cursor, limit }), limit, ({ id }) => id);
 }
 
 /** Returns connection as `{ key, label, icon, detail }`. */

@@ -1,5 +1,6 @@
+import { readAllPages } from '../../../tests/support/readAllPages';
 import { createTestHome } from '../../../tests/support/testHome';
-import { connectionRecord, createUtilityConnection } from './connectionService';
+import { connectionRecord, createUtilityConnection, listConnectionPage } from './connectionService';
 import { getExpectedBillFields, listExpectedBills, setBillSkipped } from './expectedBills';
 import { getBillChart, listUnpaidBills, listUtilityBills } from './utilityBillQueries';
 import { createUtilityBill, findDuplicateBill, markBillPaid, utilityBillRecord } from './utilityBillService';
@@ -98,6 +99,12 @@ it('requires the first due date of a repeating connection only', async () => {
   expect(await listExpectedDates()).toEqual([]);
 });
 
+it('pages the connections, oldest first', async () => {
+  const ids = [await createConnection('2027-02-01'), await createConnection('2027-01-15')];
+  const rows = await readAllPages(deps, listConnectionPage, { houseId, limit: 1 });
+  expect(rows.map((row) => row.id)).toEqual(ids);
+});
+
 it('gives bills the type of their connection, and keeps them when it is deleted', async () => {
   const connectionId = await createConnection('2027-01-15');
   expect(await createBill({ connectionId, type: 'Gas' })).toMatchObject({ type: 'Electricity' });
@@ -128,13 +135,7 @@ it('lists unpaid bills first across pages, and has nothing to pay for a bill of 
   const unpaidBill = await createBill({ dueDate: '2026-01-01' });
   const zeroBill = await createBill({ dueDate: '2026-03-01', amountPaise: 0 });
   const paidBill = await createBill({ dueDate: '2026-02-01', paidDate: '2026-02-01' });
-  const ids = [];
-  let cursor;
-  do {
-    const page = await listUtilityBills(deps, { houseId, limit: 1, cursor });
-    ids.push(...page.rows.map((row) => row.id));
-    cursor = page.nextCursor;
-  } while (cursor);
+  const ids = (await readAllPages(deps, listUtilityBills, { houseId, limit: 1 })).map((row) => row.id);
   expect(ids).toEqual([unpaidBill.id, zeroBill.id, paidBill.id]);
 
   expect(await listUnpaidBills(deps)).toMatchObject([{ id: unpaidBill.id, date: '2026-01-01', amountPaise: 100 }]);

@@ -1,9 +1,9 @@
 // Reads and writes annual maintenance contracts.
 import sql from 'sql-template-tag';
 import { z } from 'zod';
-import { MAX_DATE, NO_LIMIT } from '../../../constants/limits';
+import { MAX_DATE, NO_LIMIT, PAGE_SIZE } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
-import { buildLimitClause, joinConditions } from '../../../services/database/queries';
+import { buildLimitClause, buildPage, joinConditions } from '../../../services/database/queries';
 import { getRecord } from '../../../services/database/records';
 import { buildDateOrderCheck } from '../../../utils/dateOrder';
 import { addCalendarDays, countDaysBetween, countMonthsBetween, getPeriodEnd, getToday } from '../../../utils/dates';
@@ -25,6 +25,7 @@ import { APPLIANCE_NAME, buildSubjectColumns, describeSubject, getCategory, link
 // A later AMC of the same appliance is a renewal, also when it was added without Renew.
 const RENEWED_CONDITION = sql`(successorId IS NOT NULL OR EXISTS (
   SELECT 1 FROM amcs AS laterAmcs WHERE laterAmcs.applianceId = amcs.applianceId AND laterAmcs."end" > amcs."end"))`;
+const RENEWABLE_CONDITION = sql`NOT isDismissed AND NOT ${RENEWED_CONDITION}`;
 
 export const amcRecord = defineHouseRecord({
   table: 'amcs',
@@ -69,6 +70,11 @@ export function dismissAmcRenewal(deps, id) {
   return amcRecord.update(deps, id, { isDismissed: true });
 }
 
+/** Resolves to true if the AMC is neither renewed nor dismissed. */
+export async function isAmcRenewable(deps, id) {
+  return Boolean(await deps.database.getValue(sql`SELECT ${RENEWABLE_CONDITION} FROM amcs WHERE id = ${id}`));
+}
+
 /** Resolves to the fields of an AMC of the same length that starts the day after predecessorId ends. */
 export async function getAmcRenewalFields(deps, predecessorId) {
   const amc = await getRecord(deps, 'amcs', predecessorId);
@@ -89,7 +95,7 @@ export function describeAmc(amc) {
 }
 
 /** Lists AMCs, the latest end first. startDate and endDate bound the start, the date on which the amount counts. */
-export function listAmcs(deps, { houseId, applianceId, startDate, endDate }) {
+export function listAmcs(deps, { houseId, applianceId, startDate, endDate, cursor, limit = NO_LIMIT }) {
   return deps.database.getAll(sql`
     SELECT amcs.id, houseId, category, provider, start, "end", amountPaise, isDismissed, note,
       ${APPLIANCE_NAME} AS applianceName, ${RENEWED_CONDITION} AS isRenewed
@@ -98,8 +104,14 @@ export function listAmcs(deps, { houseId, applianceId, startDate, endDate }) {
       applianceId && sql`applianceId = ${applianceId}`,
       startDate && sql`start >= ${startDate}`,
       endDate && sql`start <= ${endDate}`,
+      cursor && sql`("end", amcs.id) < (${cursor.end}, ${cursor.id})`,
     ])}
-    ORDER BY "end" DESC, amcs.id DESC`);
+    ORDER BY "end" DESC, amcs.id DESC ${buildLimitClause(limit)}`);
+}
+
+/** Resolves to a page of listAmcs. */
+export async function listAmcPage(deps, { limit = PAGE_SIZE, ...filter }) {
+  return buildPage(await listAmcs(deps, { ...filter, limit }), limit, ({ end, id }) => ({ end, id }));
 }
 
 /** Lists the ends of the AMCs that are neither renewed nor dismissed, as upcoming items of the kind `Amc`. */
@@ -108,7 +120,7 @@ export async function listUpcomingAmcs(deps, { houseId, endDate = MAX_DATE, limi
     SELECT amcs.id, houseId, houses.name AS houseName, "end" AS date, category, provider,
       ${APPLIANCE_NAME} AS applianceName
     FROM ${buildHomeSource('amcs', houseId)}
-    WHERE "end" <= ${endDate} AND NOT isDismissed AND NOT ${RENEWED_CONDITION} ORDER BY "end" ${buildLimitClause(limit)}`);
+    WHERE "end" <= ${endDate} AND ${RENEWABLE_CONDITION} ORDER BY "end" ${buildLimitClause(limit)}`);
   return amcs.map((amc) => ({
     ...amc,
     kind: 'Amc',

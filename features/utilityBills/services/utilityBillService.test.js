@@ -1,5 +1,6 @@
+import { readAllPages } from '../../../tests/support/readAllPages';
 import { createTestHome } from '../../../tests/support/testHome';
-import { connectionRecord, createUtilityConnection } from './connectionService';
+import { connectionRecord, createUtilityConnection, listConnectionPage } from './connectionService';
 import { getExpectedBillFields, listExpectedBills, setBillSkipped } from './expectedBills';
 import { getBillChart, listUnpaidBills, listUtilityBills } from './utilityBillQueries';
 import { createUtilityBill, findDuplicateBill, markBillPaid, utilityBillRecord } from './utilityBillService';
@@ -65,6 +66,15 @@ describe('expected bills', () => {
     expect(await listExpectedDates(2)).toEqual(['2027-01-31', '2027-03-31']);
   });
 
+  it('are not skipped in place of a date that a longer interval removes', async () => {
+    const connectionId = await createConnection('2027-01-15');
+    for (const expectedDate of ['2027-02-15', '2027-05-15']) {
+      await setBillSkipped(deps, { connectionId, expectedDate, isSkipped: true });
+    }
+    await connectionRecord.update(deps, connectionId, { repeatMonthCount: 2 });
+    expect(await listExpectedDates(3)).toEqual(['2027-01-15', '2027-03-15', '2027-07-15']);
+  });
+
   it('can be skipped and expected again, also after the first due date moves', async () => {
     const connectionId = await createConnection('2027-01-15');
     await setBillSkipped(deps, { connectionId, expectedDate: '2027-02-15', isSkipped: true });
@@ -87,6 +97,12 @@ it('requires the first due date of a repeating connection only', async () => {
   await expect(createConnection(null)).rejects.toMatchObject({ field: 'firstDueDate' });
   await createConnection(null, null);
   expect(await listExpectedDates()).toEqual([]);
+});
+
+it('pages the connections, oldest first', async () => {
+  const ids = [await createConnection('2027-02-01'), await createConnection('2027-01-15')];
+  const rows = await readAllPages(deps, listConnectionPage, { houseId, limit: 1 });
+  expect(rows.map((row) => row.id)).toEqual(ids);
 });
 
 it('gives bills the type of their connection, and keeps them when it is deleted', async () => {
@@ -119,13 +135,7 @@ it('lists unpaid bills first across pages, and has nothing to pay for a bill of 
   const unpaidBill = await createBill({ dueDate: '2026-01-01' });
   const zeroBill = await createBill({ dueDate: '2026-03-01', amountPaise: 0 });
   const paidBill = await createBill({ dueDate: '2026-02-01', paidDate: '2026-02-01' });
-  const ids = [];
-  let cursor;
-  do {
-    const page = await listUtilityBills(deps, { houseId, limit: 1, cursor });
-    ids.push(...page.rows.map((row) => row.id));
-    cursor = page.nextCursor;
-  } while (cursor);
+  const ids = (await readAllPages(deps, listUtilityBills, { houseId, limit: 1 })).map((row) => row.id);
   expect(ids).toEqual([unpaidBill.id, zeroBill.id, paidBill.id]);
 
   expect(await listUnpaidBills(deps)).toMatchObject([{ id: unpaidBill.id, date: '2026-01-01', amountPaise: 100 }]);

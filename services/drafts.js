@@ -1,11 +1,20 @@
 // Unfinished forms. A draft is identified by its route, `{ name, params }`, whose params name the house and record.
 import sql from 'sql-template-tag';
+import { isDiskFullError } from '../utils/errors';
 import { ATTACHMENT_COLUMNS } from './attachments/attachments';
 import { findRecord, insertRecord } from './database/records';
 import { readSnapshot, runDeviceTransaction, runTransaction } from './database/transactions';
 import { getDeviceState, setDeviceState } from './settings';
 
 const PENDING_CAPTURE_KEY = 'pendingCapture';
+
+// By database, the ids of the drafts that were discarded while the disk was too full to delete them.
+const discardedIdsByDatabase = new WeakMap();
+
+function getDiscardedIds({ database }) {
+  if (!discardedIdsByDatabase.has(database)) discardedIdsByDatabase.set(database, new Set());
+  return discardedIdsByDatabase.get(database);
+}
 
 export function getDraftId({ name, params = {} }) {
   const sortedEntries = Object.entries(params)
@@ -22,20 +31,38 @@ function insertDraft(deps, route, formValues, conflictAction) {
     ON CONFLICT (id) DO ${conflictAction}`);
 }
 
-export async function saveDraft(deps, route, formValues) {
-  await runDeviceTransaction(deps, (deps) =>
-    insertDraft(deps, route, formValues, sql`UPDATE SET formValues = excluded.formValues`),
+/** Runs write(deps) in a transaction that first deletes the draft of route if it was discarded. */
+async function writeDraft(deps, route, write) {
+  const discardedIds = getDiscardedIds(deps);
+  let wasDiscarded = false;
+  try {
+    return await runDeviceTransaction(deps, async (deps) => {
+      wasDiscarded = discardedIds.delete(getDraftId(route));
+      if (wasDiscarded) await deleteDraft(deps, route);
+      return write?.(deps);
+    });
+  } catch (error) {
+    if (wasDiscarded) discardedIds.add(getDraftId(route));
+    throw error;
+  }
+}
+
+/** @param baseValues The stored values of the record when its editing began. Undefined for a new record. */
+export async function saveDraft(deps, route, formValues, baseValues) {
+  await writeDraft(deps, route, (deps) =>
+    insertDraft(deps, route, { ...formValues, baseValues }, sql`UPDATE SET formValues = excluded.formValues`),
   );
 }
 
 /**
- * Resolves to the form values of the draft, or null if there is no draft.
+ * Resolves to the form values of the draft, with `baseValues` if saveDraft received them, or null if there is no draft.
  * An attachment that was stored after the last saveDraft is appended to its field.
  */
 export function getDraftValues(deps, route) {
+  const discardedIds = getDiscardedIds(deps);
   return readSnapshot(deps, async (deps) => {
     const draft = await findRecord(deps, 'drafts', getDraftId(route));
-    if (!draft) return null;
+    if (!draft || discardedIds.has(draft.id)) return null;
     const formValues = JSON.parse(draft.formValues);
     const unlistedAttachments = await deps.database.getAll(sql`
       SELECT role, ${ATTACHMENT_COLUMNS} FROM attachments
@@ -63,6 +90,19 @@ export async function deleteDraft(deps, route) {
   });
 }
 
+/** Like deleteDraft. On a full disk it hides the draft, and retries after each commit and return to the foreground. */
+export async function discardDraft(deps, route) {
+  try {
+    await deleteDraft(deps, route);
+  } catch (error) {
+    if (!isDiskFullError(error)) throw error;
+    getDiscardedIds(deps).add(getDraftId(route));
+    const unsubscribe = deps.database.subscribe(() =>
+      writeDraft(deps, route).then(unsubscribe, (error) => console.warn('Deleting a discarded draft failed', error)),
+    );
+  }
+}
+
 /** Runs write(deps) and deletes the draft in one transaction. Resolves to the result of write. */
 export function commitDraft(deps, route, write) {
   return runTransaction(deps, async (deps) => {
@@ -74,7 +114,7 @@ export function commitDraft(deps, route, write) {
 
 /** Commits an imported file as an attachment of the draft's field fieldName, and resolves to the attachment. */
 export function addDraftAttachment(deps, route, fieldName, attachment) {
-  return runDeviceTransaction(deps, async (deps) => {
+  return writeDraft(deps, route, async (deps) => {
     await insertDraft(deps, route, {}, sql`NOTHING`);
     await insertRecord(deps, 'attachments', { ...attachment, draftId: getDraftId(route), role: fieldName });
     return attachment;

@@ -4,6 +4,7 @@ import { TEST_DRAFT_ROUTE, createDraftImage, createTestDeps, listStoredFiles } f
 import {
   commitDraft,
   deleteDraft,
+  discardDraft,
   getDraftValues,
   listDraftRoutes,
   pickDraftImages,
@@ -43,6 +44,26 @@ it('keeps the draft and its files when the write rejects', async () => {
 it('deletes the files of a discarded draft', async () => {
   await deleteDraft(deps, TEST_DRAFT_ROUTE);
   expect(listStoredFiles(deps)).toEqual([]);
+});
+
+describe('a draft that is discarded on a full disk', () => {
+  beforeEach(async () => {
+    jest.spyOn(deps.database, 'runExclusive').mockRejectedValueOnce(new Error('database or disk is full'));
+    await discardDraft(deps, TEST_DRAFT_ROUTE);
+  });
+
+  it('is hidden, and is deleted after the next commit', async () => {
+    expect(await getDraftValues(deps, TEST_DRAFT_ROUTE)).toBeNull();
+    await createHouse(deps, { name: 'Second house' });
+    expect(await listDraftRoutes(deps)).toEqual([]);
+  });
+
+  it('passes no attachment to the next draft of its form, which survives the retry', async () => {
+    await saveDraft(deps, TEST_DRAFT_ROUTE, { note: 'next' });
+    await createHouse(deps, { name: 'Second house' });
+    expect(await getDraftValues(deps, TEST_DRAFT_ROUTE)).toEqual({ note: 'next' });
+    expect(listStoredFiles(deps)).toEqual([]);
+  });
 });
 
 it('recovers the images of an interrupted camera launch once, for the same field only', async () => {

@@ -97,3 +97,25 @@ test('opening a covered form again returns to it with its unsaved values', async
   expect(await getSummary(app)).toMatchObject({ spentPaise: 2_500_000 });
   expect(await app.callService('listDraftRoutes')).toEqual([]);
 });
+
+test('a restored draft asks before it overwrites a newer edit', async ({ app }) => {
+  const route = { name: 'ContactForm', params: { houseId, contactId } };
+  async function reloadWithNote(note) {
+    await app.fillInput('Note', note);
+    await expect.poll(() => app.callService('getDraftValues', route)).toMatchObject({ note });
+    await app.reload();
+    await expect(app.getInput('Note')).toHaveValue(note);
+  }
+
+  // A draft of format version 1 may lack baseValues.
+  await app.callService('saveDraft', route, { note: 'Stored' });
+  await app.reload();
+  await expect(app.getInput('Note')).toHaveValue('Stored');
+  await app.callService('updateContact', contactId, { name: 'Vaigai Builders' });
+  await reloadWithNote('First');
+  await reloadWithNote('Second');
+  await app.pressButton('Save');
+  await expect(app.dialog).toContainText('Replace the newer changes?');
+  await app.pressButton('Go back');
+  expect(await app.callService('getContact', contactId)).toMatchObject({ name: 'Vaigai Builders', note: '' });
+});

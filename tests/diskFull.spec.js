@@ -62,3 +62,21 @@ test('every form keeps its content on a full disk, says why, and saves once ther
     });
   }
 });
+
+test('a form closes on a full disk with no error, and its discarded values do not return', async ({ app, page }) => {
+  const { id: houseId } = await app.callService('createHouse', { name: 'Plot 27' });
+  await app.navigate('ExpenseForm', { houseId });
+  await app.fillInput('Amount', '4100');
+  await expect.poll(() => app.callService('listDraftRoutes')).toHaveLength(1);
+  await app.setDevice({ isDiskFull: true });
+  await app.pressButton('Cancel');
+  await app.pressButton('Discard');
+
+  await app.pressButton(/Plot 27/);
+  await app.pressButton('Add expense');
+  await expect(app.getInput('Amount')).toHaveValue('');
+  await expect(page.getByText(OUT_OF_SPACE_MESSAGE)).toBeHidden();
+  await app.setDevice({ isDiskFull: false });
+  await app.backgroundApp(1000);
+  await expect.poll(() => app.callService('listDraftRoutes')).toEqual([]);
+});

@@ -22,7 +22,8 @@ export default function RecordEditor({
   schema,
   savedValues,
   draftValues,
-  confirmSave = (deps, values) => values,
+  baseValues,
+  confirmSave,
   onSave,
   onSaved,
   getNextValues,
@@ -42,6 +43,7 @@ export default function RecordEditor({
     useFormErrors(form);
   const { flushDraft, commitForm, registerPendingInput, finishPendingInputs } = useFormDraft(form, {
     savedValues,
+    baseValues,
     hasDraft: draftValues !== null,
     onError: showError,
   });

@@ -2,18 +2,34 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { useDeps } from '../../contexts/DepsContext';
-import { deleteDraft, getDraftValues } from '../../services/drafts';
+import { discardDraft, getDraftValues } from '../../services/drafts';
 import { RecordNotFoundError } from '../../utils/errors';
 import QueryStatus from '../common/QueryStatus';
 import Screen from '../common/Screen';
+import { confirmAction } from '../overlays/dialogs';
 import RecordEditor from './RecordEditor';
+
+const OVERWRITE_DIALOG = {
+  title: 'Replace the newer changes?',
+  message: 'You changed this on another screen after you opened it here. To keep those changes, cancel this form.',
+  confirmLabel: 'Replace them',
+  cancelLabel: 'Go back',
+  isDestructive: true,
+};
+
+/** Leaves out the columns that schema lacks, such as the progress of text extraction, which no form overwrites. */
+function serializeValues(schema, values) {
+  return JSON.stringify(schema.safeParse(values).data ?? values);
+}
 
 async function loadInitialValues(deps, route, loadValues) {
   try {
     const savedValues = await loadValues(deps);
-    return { savedValues, draftValues: await getDraftValues(deps, route) };
+    const draft = await getDraftValues(deps, route);
+    const { baseValues = savedValues, ...draftValues } = draft ?? {};
+    return { savedValues, baseValues, draftValues: draft && draftValues };
   } catch (error) {
-    if (error instanceof RecordNotFoundError) await deleteDraft(deps, route);
+    if (error instanceof RecordNotFoundError) await discardDraft(deps, route);
     throw error;
   }
 }
@@ -29,11 +45,14 @@ async function loadInitialValues(deps, route, loadValues) {
  * @param props.getNextValues Adds "Save and add another". Takes deps, the saved values and the result of onSave.
  * @param props.deletion `{ label, confirm, run, onDeleted }`. confirm(deps) resolves to a truthy answer, which
  *   run(deps, answer) receives inside a transaction.
+ * @param props.isEditing loadValues reads a stored record, so Save asks first if that has changed since the editing
+ *   began, also before a restart. It defaults to true for a form with a deletion.
  * @param props.isReadOnly Shows the values with no way to change them.
  * @param props.summary An element that stays above Save.
  * @param props.actions Further header actions. title, subtitle and saveLabel are texts.
  */
-export default function RecordForm({ loadValues, ...editorProps }) {
+export default function RecordForm({ loadValues, confirmSave = (deps, values) => values, ...editorProps }) {
+  const { schema, deletion, isEditing = Boolean(deletion) } = editorProps;
   const deps = useDeps();
   const route = useRoute();
   const [state, setState] = useState({ isLoading: true });
@@ -48,8 +67,14 @@ export default function RecordForm({ loadValues, ...editorProps }) {
   }, [attemptCount]);
 
   function restartForm(savedValues) {
-    setState({ savedValues, draftValues: null });
+    setState({ savedValues, baseValues: savedValues, draftValues: null });
     remountEditor();
+  }
+
+  async function confirmOverwrite(deps, values) {
+    const isStale =
+      isEditing && serializeValues(schema, await loadValues(deps)) !== serializeValues(schema, state.baseValues);
+    return (!isStale || (await confirmAction(OVERWRITE_DIALOG))) && confirmSave(deps, values);
   }
 
   if (!state.savedValues) {
@@ -59,5 +84,14 @@ export default function RecordForm({ loadValues, ...editorProps }) {
       </Screen>
     );
   }
-  return <RecordEditor key={editorKey} {...editorProps} {...state} onRestart={restartForm} />;
+  return (
+    <RecordEditor
+      key={editorKey}
+      {...editorProps}
+      {...state}
+      baseValues={isEditing ? state.baseValues : undefined}
+      confirmSave={confirmOverwrite}
+      onRestart={restartForm}
+    />
+  );
 }

@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDeps } from '../../contexts/DepsContext';
 import { reportError } from '../../contexts/overlays';
-import { commitDraft, deleteDraft, saveDraft } from '../../services/drafts';
+import { commitDraft, discardDraft, saveDraft } from '../../services/drafts';
 import { confirmAction } from '../overlays/dialogs';
 
 const DRAFT_SAVE_DELAY_MS = 300;
@@ -16,7 +16,7 @@ const DISCARD_DIALOG = {
   isDestructive: true,
 };
 
-function createDraftController({ deps, route, form, savedValues, hasDraft, onError }) {
+function createDraftController({ deps, route, form, savedValues, baseValues, hasDraft, onError }) {
   const pendingInputs = new Set();
   let timeoutId = null;
   let isStored = hasDraft;
@@ -33,7 +33,7 @@ function createDraftController({ deps, route, form, savedValues, hasDraft, onErr
     timeoutId = null;
     if (isClosed) return;
     isStored = true;
-    await saveDraft(deps, route, form.getValues()).catch(onError);
+    await saveDraft(deps, route, form.getValues(), baseValues).catch(onError);
   }
 
   return {
@@ -67,11 +67,11 @@ function createDraftController({ deps, route, form, savedValues, hasDraft, onErr
       }
     },
 
-    async discardDraft() {
+    async discardForm() {
       isClosed = true;
       if (!isStored) return;
       isStored = false;
-      await deleteDraft(deps, route);
+      await discardDraft(deps, route);
     },
   };
 }
@@ -94,7 +94,7 @@ export default function useFormDraft(form, options) {
         if (!(await controller.finishPendingInputs())) return;
         if (!(await confirmAction(DISCARD_DIALOG))) return;
       }
-      await controller.discardDraft().catch(reportError);
+      await controller.discardForm().catch(reportError);
       if (hasUnsavedChanges) navigation.dispatch(event.data.action);
     }
 

@@ -23,6 +23,7 @@ export default function EstimateFormScreen({ navigation, route }) {
   };
   const editProps = {
     title: 'Rename or move',
+    isEditing: true,
     loadValues: (deps) => getEstimate(deps, estimateId),
     onSave: (deps, values) => updateEstimate(deps, estimateId, values),
   };

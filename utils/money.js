@@ -6,10 +6,18 @@ const PAISE_PER_LAKH = 10_000_000;
 const PAISE_PER_CRORE = 1_000_000_000;
 const MAX_AMOUNT_TEXT_LENGTH = 64;
 
-const UNIT_EXPONENTS = { k: 3, thousand: 3, l: 5, lac: 5, lacs: 5, lakh: 5, lakhs: 5, cr: 7, crore: 7, crores: 7 };
-const CURRENCY_SOURCE = String.raw`(?:₹|(?:rupees?|inr|rs|re|ரூ|रु|रू)(?: ?\.)?)`;
-const CURRENCY_PREFIX_PATTERN = new RegExp(String.raw`^([-+(]?) ?${CURRENCY_SOURCE} ?`);
-const CURRENCY_SUFFIX_PATTERN = new RegExp(String.raw` ?(?:${CURRENCY_SOURCE})? ?(?:/ ?[-=]+)? ?(?:only)?(\)?)$`);
+const UNIT_EXPONENTS = Object.fromEntries(
+  [
+    [3, 'k thousand हजार ஆயிரம்'],
+    [5, 'l lac lacs lakh lakhs लाख லட்சம்'],
+    [7, 'cr crore crores करोड़ கோடி'],
+  ].flatMap(([exponent, units]) => units.split(' ').map((unit) => [unit.normalize('NFKC'), exponent])),
+);
+const CURRENCY_SOURCE = String.raw`(?:₹|(?:rupees?|inr|rs|re|ரூபாய்|ரூ|रुपये|रुपए|रु|रू)(?: ?\.)?)`;
+const CURRENCY_PREFIX_PATTERN = new RegExp(String.raw`^([-+(]?) ?${CURRENCY_SOURCE} ?:? ?`);
+// In `Rs-500` and `Rs. - 500`, the dash could be a separator or a minus sign. A spreadsheet writes `Rs. -500`.
+const AMBIGUOUS_DASH_PATTERN = new RegExp(String.raw`^(?!₹[ -])${CURRENCY_SOURCE}(?: ?: ?-|-| - )`);
+const CURRENCY_SUFFIX_PATTERN = new RegExp(String.raw` ?(?:${CURRENCY_SOURCE})? ?(?:/ ?[-=]*)? ?(?:only)?(\)?)$`);
 const MAGNITUDE_PATTERN = new RegExp(
   String.raw`^(${GROUPED_DIGITS_SOURCE})?(?:\.(\d*))?(?: ?(${Object.keys(UNIT_EXPONENTS).join('|')})\.?)?$`,
 );
@@ -27,7 +35,7 @@ function parseMagnitudeToPaise(text) {
 export function parseRupeesToPaise(text) {
   if (typeof text !== 'string') return null;
   const normalizedText = normalizeNumberText(text).toLowerCase().replace(/\s+/g, ' ');
-  if (normalizedText.length > MAX_AMOUNT_TEXT_LENGTH) return null;
+  if (normalizedText.length > MAX_AMOUNT_TEXT_LENGTH || AMBIGUOUS_DASH_PATTERN.test(normalizedText)) return null;
 
   const signedText = normalizedText.replace(CURRENCY_PREFIX_PATTERN, '$1').replace(CURRENCY_SUFFIX_PATTERN, '$1');
   const negativeMatch = /^(?:-(.*)|\((.*)\))$/.exec(signedText);

@@ -46,6 +46,11 @@ describe('parseRupeesToPaise', () => {
       '500.': 50000,
       '2,14,74,836.48': 2147483648,
       '-0': 0,
+      'Rs. -500.00': -50000,
+      'Rs: 500/': 50000,
+      '500 रुपये': 50000,
+      '1.5 करोड़': 1500000000,
+      'ரூபாய் 2 லட்சம்': 20000000,
     }),
   )('parses %j as %i', (text, expectedPaise) => {
     expect(parseRupeesToPaise(text)).toBe(expectedPaise);
@@ -65,6 +70,10 @@ describe('parseRupeesToPaise', () => {
     '--5',
     '(5',
     '5-',
+    'Rs-500/-',
+    'Rs. - 500',
+    'Rs:-500',
+    '1/2',
     'k',
     '₹',
     '9'.repeat(30),

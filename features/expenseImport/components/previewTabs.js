@@ -8,7 +8,7 @@ import { EXPENSE_CATEGORIES, PAYMENT_MODES } from '../../expenses/constants';
 import { ROW_GROUPS } from '../constants';
 import { listMissingFields } from '../services/columnTitles';
 import { isRowSelected } from '../services/duplicateRows';
-import { assignColumnField } from '../services/sheetColumns';
+import { alignDateColumn, assignColumnField } from '../services/sheetColumns';
 import ColumnRow from './ColumnRow';
 import ImportTotalCard from './ImportTotalCard';
 import OmittedRow from './OmittedRow';
@@ -84,7 +84,9 @@ function buildColumnsTab({ preview, options, updateView, updateOptions }) {
   function changeColumn(columnIndex, field) {
     // A refused sheet shows this tab, which stays open when the sheet becomes readable.
     updateView({ tab: 'Columns' });
-    return updateOptions({ columnFields: assignColumnField(columnFields, columnIndex, field) });
+    const nextFields = assignColumnField(columnFields, columnIndex, field);
+    const titles = preview.columns.map((column) => column.title);
+    return updateOptions({ columnFields: field === 'amount' ? alignDateColumn(nextFields, titles) : nextFields });
   }
 
   return {

@@ -5,7 +5,7 @@ import { SheetError, quoteCell } from './sheetError';
 
 const MAX_CELL_LENGTH = 64;
 
-const EMPTY_AMOUNT_PATTERN = /^(?:₹|rs\.?)? *(?:-*|nil)$/i;
+const EMPTY_AMOUNT_PATTERN = /^(?:₹|rs\.?)? *(?:-*|[*=_]{3,}|nil)$/i;
 const NUMBER_PATTERN = /\d(?:[\d., ]*\d)?/;
 const NO_BREAK_GROUP_PATTERN = /(?<=\d)[\u00a0\u202f](?=\d{3}(?!\d))/g;
 // `500 600` is excluded, because it could be two amounts.
@@ -17,6 +17,8 @@ const UNROUNDED_PATTERN = /^(?![1-9]\d{0,2}\.\d{3}$)([\d,]+\.\d\d)(\d)\d*$/;
 const UNIT_SUFFIX_PATTERN = /\d ?(?:k|l|cr|thousand)/i;
 const DEBIT_SUFFIX_PATTERN = / ?\(?dr\.?\)?$/i;
 const CREDIT_SUFFIX_PATTERN = /cr\.?\)?$/i;
+// `50.00 Cr` and `1,200 Cr`, as a card statement writes a credit.
+const STATEMENT_CREDIT_PATTERN = /(?:\d\d\.\d\d|,\d{3}) ?\(?cr\.?\)?$/i;
 
 /**
  * Returns `{ hasDecimalComma, hasLedgerSuffix }` for the amount cells of a sheet.
@@ -32,11 +34,11 @@ export function detectAmountFormat(texts, delimiter) {
   const isProven = commaNumbers.length >= minProofCount || commaNumbers.some((number) => number.includes('.'));
   return {
     hasDecimalComma: isProven && numbers.every((number) => DECIMAL_COMMA_PATTERN.test(number)),
-    hasLedgerSuffix: cells.some((text) => DEBIT_SUFFIX_PATTERN.test(text)),
+    hasLedgerSuffix: cells.some((text) => DEBIT_SUFFIX_PATTERN.test(text) || STATEMENT_CREDIT_PATTERN.test(text)),
   };
 }
 
-/** In a column that marks debits with Dr, Cr means credit and not crore. */
+/** In the column of a ledger or a statement, Cr means credit and not crore. */
 export function isLedgerCredit(text, format) {
   return format.hasLedgerSuffix && CREDIT_SUFFIX_PATTERN.test(text);
 }
@@ -77,6 +79,9 @@ function parseComputedAmount(text) {
 function describeInvalidAmount(cell) {
   if (cell.length <= MAX_CELL_LENGTH && /^[\d.,]+-$/.test(cell)) {
     return 'ends with a minus sign. Write a refund like -500 and a payment like 500';
+  }
+  if (/^(?:rs|inr)[.: ]{0,3}- ?\d/i.test(cell)) {
+    return 'has a dash that could be a minus sign. Write a refund like -500 and a payment like 500';
   }
   return /^[-₹ ]{0,3}\d[\d.,]{0,20}[., ]\d{1,20}$/.test(cell)
     ? 'can be read in two ways. Write it like 1,250 or 12.50'

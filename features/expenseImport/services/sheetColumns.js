@@ -2,25 +2,20 @@
 import { findOption, groupBy } from '../../../utils/collections';
 import { GST_RATES } from '../../expenses/constants';
 import { SHEET_FIELDS } from '../constants';
+import { findPaidColumn, parseAmounts, selectAmountColumns } from './amountColumns';
 import { findTitleRule, listMissingFields, normalizeTitle } from './columnTitles';
-import { detectAmountFormat, parseAmountCell } from './sheetAmounts';
 import { SheetError, quoteCell } from './sheetError';
 import { findDirection, findModeTerm, findPaymentStatus } from './sheetWords';
 
 export const SAMPLE_ROW_COUNT = 50;
 
-const MULTIPURPOSE_TITLE_PATTERN = /^(?:paid|paid by|by|payments?|(?:payment |transaction )?type|account)$/;
+const MULTIPURPOSE_TITLE_PATTERN = /^(?:paid|given|भुगतान|paid by|by|payments?|(?:payment |transaction )?type|account)$/;
 const DIRECTION_TITLE_PATTERN = /^(?:transaction )?type$/;
-const AMOUNT_OR_NOTE_TITLE_PATTERN = /^(?:expenses?|expenditure|payments?|செலவு|खर्च)$/;
+const AMOUNT_OR_NOTE_TITLE_PATTERN = /^(?:expenses?|expenditure|payments?|given|செலவு|खर्च|भुगतान|दिया)$/;
 const RATE_OR_AMOUNT_TITLE_PATTERN = /^(?:[csi]?gst|tax)$/;
 const RATE_SUFFIX_PATTERN = /^([csi]?gst)(?: \d+)+ percent$/;
 const TOTAL_LABEL_PATTERN = /^(?:(?:sub|grand)[- ]?)?totals?:?$/i;
-const ROUNDING_TOLERANCE_PAISE = 100;
-
-function parseAmounts(cells) {
-  const format = detectAmountFormat(cells, ';');
-  return cells.map((cell) => parseAmountCell(cell, format));
-}
+const LEDGER_SIDE_PATTERN = /^(?:to|by|dr|cr)$/i;
 
 /** Returns an unambiguous title for a column, or an empty string if it is not to be used. */
 function resolveTitle(title, cells, hasQuantity) {
@@ -28,7 +23,7 @@ function resolveTitle(title, cells, hasQuantity) {
   const values = cells.filter(Boolean);
   // Beside a quantity, a price may be that of one unit.
   if (phrase === 'price' && hasQuantity) return '';
-  if (values.length === 0) return phrase === 'payment' ? '' : phrase;
+  if (values.length === 0) return /^(?:payment|भुगतान)$/.test(phrase) ? '' : phrase;
   const isMajority = (predicate) => values.filter(predicate).length * 2 >= values.length;
 
   if (MULTIPURPOSE_TITLE_PATTERN.test(phrase)) {
@@ -49,38 +44,6 @@ function resolveTitle(title, cells, hasQuantity) {
   return phrase;
 }
 
-/** Returns true if totalColumn holds each row's own total, and not a running total or a total of several rows. */
-function isRowTotal(totalColumn, amountColumn) {
-  const totals = parseAmounts(totalColumn.cells);
-  const rows = parseAmounts(amountColumn.cells)
-    .map((amountPaise, index) => ({ amountPaise, totalPaise: totals[index] }))
-    .filter((row) => row.amountPaise);
-  const findAddedRate = (amountPaise, totalPaise) =>
-    GST_RATES.find(({ key }) => Math.abs(totalPaise - amountPaise * (1 + key / 100)) < ROUNDING_TOLERANCE_PAISE);
-  const isAccumulated = (earlierRow, row) => findAddedRate(row.amountPaise, row.totalPaise - earlierRow.totalPaise);
-  const accumulatedCount = rows
-    .slice(1)
-    .filter((row, index) => isAccumulated(rows[index], row) || isAccumulated(row, rows[index])).length;
-  const filledRows = rows.filter((row) => row.totalPaise !== 0);
-  if (filledRows.length === rows.length) return accumulatedCount * 3 < rows.length;
-  return filledRows.length > 0 && filledRows.every((row) => findAddedRate(row.amountPaise, row.totalPaise)?.key > 0);
-}
-
-/** Returns the amount column among candidates, or several if the owner must choose (see assertColumnsUsable). */
-function selectAmountColumns(candidates, bestColumns) {
-  const [bestColumn] = bestColumns;
-  if (bestColumn.role === 'paid') return bestColumns;
-  // A column such as `Advance paid` may or may not be all that was paid.
-  const partPaidColumns = candidates.filter(
-    ({ role, phrase, cells }) => role === 'other' && /paid|advance/.test(phrase) && parseAmounts(cells).some(Boolean),
-  );
-  if (partPaidColumns.length > 0) return [...bestColumns, ...partPaidColumns];
-  const totalColumn =
-    bestColumn.role === 'plain' &&
-    candidates.find((column) => column.role === 'total' && isRowTotal(column, bestColumn));
-  return totalColumn ? [totalColumn] : bestColumns;
-}
-
 /** Returns those of candidates, the columns titled as field in order of rank, that are to be used. */
 function selectColumns(field, candidates) {
   if (field === 'note') return candidates;
@@ -89,16 +52,42 @@ function selectColumns(field, candidates) {
   return bestColumns[0].role === 'part' ? bestColumns : [bestColumns[0]];
 }
 
-/** Returns the key of SHEET_FIELDS for each of titles. */
-export function detectColumnFields(titles, sampleRecords) {
+function describeColumns(titles, sampleRecords) {
   const dataRecords = sampleRecords.filter((record) => !record.cells.some((cell) => TOTAL_LABEL_PATTERN.test(cell)));
   const hasQuantity = titles.some((title) => /^(?:qty|quantity|nos)\b/i.test(title));
-  const candidates = titles
-    .map((title, index) => {
-      const cells = dataRecords.map((record) => record.cells[index] ?? '');
-      const phrase = resolveTitle(title, cells, hasQuantity);
-      return { index, cells, phrase, ...findTitleRule(phrase) };
-    })
+  const listCells = (index) => dataRecords.map((record) => record.cells[index] ?? '');
+  // In a ledger, the title Particulars spans a column of To and By and the untitled column after it.
+  function isLedgerSide(index) {
+    const values = titles[index + 1] === '' ? listCells(index).filter(Boolean) : [];
+    return (
+      /^particulars$/i.test(titles[index]) &&
+      values.length > 0 &&
+      values.every((value) => LEDGER_SIDE_PATTERN.test(value))
+    );
+  }
+  return titles.map((title, index) => {
+    const cells = listCells(index);
+    const phrase = isLedgerSide(index)
+      ? ''
+      : resolveTitle(isLedgerSide(index - 1) ? titles[index - 1] : title, cells, hasQuantity);
+    return { index, cells, phrase, ...findTitleRule(phrase) };
+  });
+}
+
+/** Tables that stand side by side repeat the date's title. Each table's date is the last one before its amount. */
+export function alignDateColumn(columnFields, titles) {
+  const dateTitle = titles[columnFields.indexOf('date')]?.toLowerCase();
+  const amountIndex = columnFields.indexOf('amount');
+  const dateIndex = titles.findLastIndex((title, index) => index < amountIndex && title.toLowerCase() === dateTitle);
+  return dateTitle && dateIndex >= 0 ? assignColumnField(columnFields, dateIndex, 'date') : columnFields;
+}
+
+/** Returns the key of SHEET_FIELDS for each of titles. */
+export function detectColumnFields(titles, sampleRecords) {
+  const columns = describeColumns(titles, sampleRecords);
+  const paidColumn = findPaidColumn(columns);
+  const candidates = columns
+    .map((column) => (column === paidColumn ? { ...column, ...findTitleRule('paid') } : column))
     .filter((column) => column.field)
     .sort((left, right) => left.rank - right.rank || left.index - right.index);
 
@@ -106,7 +95,7 @@ export function detectColumnFields(titles, sampleRecords) {
   for (const [field, fieldCandidates] of groupBy(candidates, (column) => column.field)) {
     for (const { index } of selectColumns(field, fieldCandidates)) columnFields[index] = field;
   }
-  return columnFields;
+  return alignDateColumn(columnFields, titles);
 }
 
 /** Returns columnFields with field at columnIndex, and in no other column unless it is repeatable. */

@@ -1,5 +1,5 @@
 import { parseSheet } from '../../../tests/support/expenseSheets';
-import { assignColumnField } from './sheetColumns';
+import { alignDateColumn, assignColumnField } from './sheetColumns';
 
 const listRupees = (lines, options) => parseSheet(lines, options).rows.map((row) => row.amountPaise / 100);
 
@@ -17,6 +17,18 @@ it.each([
 
 it.each([
   ['a Paid column', ['Date,Amount,Paid', '3/4/26,900,500', '4/4/26,700,'], [500]],
+  ['a Given column', ['Date,Amount,Given,Status', '3/4/26,900,500,Pending', '4/4/26,700,,Pending'], [500]],
+  ['a Hindi paid column', ['तारीख,राशि,भुगतान', '3/4/26,900,500'], [500]],
+  ['a Hindi payment column of modes', ['तारीख,राशि,भुगतान', '3/4/26,900,नकद'], [900]],
+  ['an unknown column that the balance proves paid', ['Date,Amount,Diya,Baki', '3/4/26,900,500,400'], [500]],
+  ['a discount before the balance', ['Date,Amount,Discount,Balance', '3/4/26,900,100,800'], [900]],
+  ['a Net payable column', ['Date,Amount,Lorry,Net payable', '3/4/26,900,80,980'], [980]],
+  ['a Wages column', ['Date,Name,Days,Wages', '3/4/26,Mason,2,1800'], [1800]],
+  [
+    'To and By before the particulars',
+    ['Date,Particulars,,Debit', '1/4/26,To,Opening Balance,5000', '3/4/26,To,Sand,900', ',,,5900'],
+    [900],
+  ],
   ['a Paid column of yes and no', ['Date,Amount,Paid?', '3/4/26,900,Yes', '4/4/26,700,No'], [900]],
   ['an Expense column of text', ['Date,Expense,Cost', '3/4/26,Sand,900'], [900]],
   ['a Payment column of modes', ['Date,Payment,Amount', '3/4/26,GPay,900'], [900]],
@@ -47,6 +59,7 @@ it.each([
   [['Date;Item;Rate', '3/4/26;Sand;500'], 'No amount column'],
   [['Date,Qty,Price', '3/4/26,10,410'], 'No amount column'],
   [['Date,Bill amount,Advance paid', '3/4/26,900,200'], '“Bill amount” and “Advance paid”'],
+  [['Date,Bill,Advance,Paid', '3/4/26,900,200,700'], '“Advance” and “Paid”'],
   [['3/4/26,Sand,500'], 'No date or amount column'],
   [['Date,Material cost,Labour cost', '3/4/26,500,200'], '“Material cost” and “Labour cost”'],
 ])('refuses %j and names the cause', (lines, expectedText) => {
@@ -61,6 +74,13 @@ it('reads every row of a sheet without a header once the owner has chosen its co
   const lines = ['3 Apr 2026;Material;5', '4 Apr 2026;Sand, jelly;700'];
   expect(parseSheet(lines).columns.map((column) => column.example)).toEqual(['3 Apr 2026', 'Material', '5']);
   expect(listRupees(lines, { columnFields: ['date', 'note', 'amount'] })).toEqual([5, 700]);
+});
+
+it('takes the date of the table that holds the amount, where two stand side by side', () => {
+  const lines = ['Date,Received,Date,Spent', '1/4/26,5000,3/4/26,900', ',,14/4/26,700'];
+  expect(parseSheet(lines).rows.map((row) => row.date)).toEqual(['2026-04-03', '2026-04-14']);
+  const titles = ['Date', 'Amount', 'Date', 'Amount'];
+  expect(alignDateColumn(['date', null, null, 'amount'], titles)).toEqual([null, null, 'date', 'amount']);
 });
 
 it('puts particulars before remarks in the note, in any column order', () => {

@@ -4,21 +4,41 @@ import { unescapeFormula } from '../../../utils/csv';
 import { ROW_BATCH_SIZE } from '../constants';
 import { findTitleRule, findTitleUnit, findTitledFields, listMissingFields, normalizeTitle } from './columnTitles';
 import { SAMPLE_ROW_COUNT, assertColumnsUsable, detectColumnFields } from './sheetColumns';
+import { findPaymentStatus } from './sheetWords';
 
 const DITTO_PATTERN =
   /^(?:["“”„〃]{1,2}|''|’’|,,|-{0,2} ?do\.? ?-{0,2}|ditto|same|same (?:day|date)|(?:same )?as above)$/i;
 const PLACEHOLDER_PATTERN = /^(?:[-–—]{1,3}|n\/a|nil)$/i;
 const LEADING_GROUP_PATTERN = /^\D{0,5}\d{1,3}$/;
 const TRAILING_GROUP_PATTERN = /^\d{2,3}(?:\.\d\d?)?(?:\/-)?$/;
+// A remark such as `No` is no payment status.
+const PAYMENT_REMARK_PATTERN = /pa(?:id|y)|pending/i;
 
 function buildLayout(titles, columnFields) {
   const indexesByField = groupBy([...columnFields.keys()], (index) => columnFields[index]);
+  const rules = titles.map(findTitleRule);
   // Particulars come before remarks, whatever the order of the columns.
-  const getRank = (index) => findTitleRule(titles[index])?.rank ?? 0;
+  const getRank = (index) => rules[index]?.rank ?? 0;
   indexesByField.get('note')?.sort((left, right) => getRank(left) - getRank(right) || left - right);
   const [amountIndex] = indexesByField.get('amount') ?? indexesByField.get('preTax');
-  const isPaidAmount = /\bpaid\b/.test(normalizeTitle(titles[amountIndex]));
-  return { titles, indexesByField, amountIndex, isPaidAmount, unit: findTitleUnit(titles[amountIndex]) };
+  const [dateIndex] = indexesByField.get('date');
+  const listUnusedIndexes = (field) =>
+    [...titles.keys()].filter((index) => !columnFields[index] && rules[index]?.field === field);
+  const billIndexes = [...listUnusedIndexes('amount'), ...(indexesByField.get('preTax') ?? [])];
+  const amountRole = rules[amountIndex]?.role;
+  return {
+    titles,
+    indexesByField,
+    amountIndex,
+    billIndexes,
+    billDateIndex: rules[dateIndex]?.role === 'paid' ? listUnusedIndexes('date')[0] : undefined,
+    remarkIndex: indexesByField.get('note')?.find((index) => /remark|comment/i.test(titles[index])),
+    isPaidAmount:
+      /\bpaid\b/.test(normalizeTitle(titles[amountIndex])) ||
+      (billIndexes.length > 0 && (amountRole ?? 'paid') === 'paid'),
+    mayExcludeGst: amountRole === 'plain' && !indexesByField.has('preTax'),
+    unit: findTitleUnit(titles[amountIndex]),
+  };
 }
 
 /** Returns true if an unquoted separator inside a value has moved the cells after it to the right. */
@@ -42,7 +62,9 @@ function describeDefect(record, layout) {
 
 function buildEntry(record, layout, previousEntry) {
   const { cells, rowNumber } = record;
-  const { indexesByField, amountIndex, isPaidAmount, unit } = layout;
+  const { indexesByField, amountIndex, isPaidAmount, mayExcludeGst, unit } = layout;
+  const remark = cells[layout.remarkIndex] ?? '';
+  const isUnpaidRemark = PAYMENT_REMARK_PATTERN.test(remark) && findPaymentStatus(remark) === 'Unpaid';
   const listCells = (field) => (indexesByField.get(field) ?? []).map((index) => cells[index] ?? '');
   const resolveDitto = (cell, previousText = '') => (DITTO_PATTERN.test(cell) ? previousText : unescapeFormula(cell));
   function getText(field) {
@@ -55,8 +77,11 @@ function buildEntry(record, layout, previousEntry) {
     cells,
     defect: describeDefect(record, layout),
     date: resolveDitto(listCells('date')[0]),
+    billDate: listCells('date')[0] === '' ? (cells[layout.billDateIndex] ?? '') : '',
     amount: unescapeFormula(cells[amountIndex] ?? ''),
+    billAmounts: isPaidAmount ? layout.billIndexes.map((index) => cells[index] ?? '') : [],
     isPaidAmount,
+    mayExcludeGst,
     unit,
     isGstExtra: !indexesByField.has('amount'),
     credit: getText('credit'),
@@ -67,7 +92,7 @@ function buildEntry(record, layout, previousEntry) {
     notes: listCells('note').map((cell, index) =>
       indexesByField.has('category') ? unescapeFormula(cell) : resolveDitto(cell, previousEntry?.notes[index]),
     ),
-    status: getText('status'),
+    status: getText('status') || (isUnpaidRemark ? remark : ''),
     direction: getText('direction'),
     gstRates: listCells('gstRate'),
     gstAmounts: listCells('gstAmount').map(unescapeFormula),

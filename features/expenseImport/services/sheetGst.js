@@ -2,7 +2,7 @@
 import { parseDecimal } from '../../../utils/numbers';
 import { GST_RATES } from '../../expenses/constants';
 import { calculateGst } from '../../expenses/services/gst';
-import { readAmountCell } from './sheetAmounts';
+import { parseAmountCell, readAmountCell } from './sheetAmounts';
 import { SheetError, quoteCell } from './sheetError';
 
 const NO_GST_PATTERN = /^(?:[-–—]{0,3}|nil|no|none|n\/?a|exempt|included|incl\.?)$/i;
@@ -34,6 +34,20 @@ function inferRate(bill) {
 }
 
 /**
+ * Returns the changes to bill if its stated GST is a standard rate on top of the amount, or is that of a larger bill
+ * of which the amount pays a part.
+ */
+function reconcileStatedGst(bill, entry, format) {
+  if (!bill.gstPaise || inferRate(bill) > 0) return null;
+  if (entry.mayExcludeGst && inferRate({ ...bill, isGstExtra: true }) > 0) return { isGstExtra: true };
+  const gstRate = entry.billAmounts
+    .map((cell) => parseAmountCell(cell, format, entry.unit) ?? 0)
+    .flatMap((amountPaise) => [false, true].map((isGstExtra) => inferRate({ ...bill, amountPaise, isGstExtra })))
+    .find(Boolean);
+  return gstRate && { gstRate, gstPaise: null };
+}
+
+/**
  * Returns `{ totalPaise, gstRate, gstPaise }` of an entry whose amount column holds amountPaise.
  * @throws {SheetError} If a GST cell cannot be read, or the GST exceeds amountPaise.
  */
@@ -44,14 +58,15 @@ export function readGst(entry, amountPaise, format) {
 
   const addAmount = (sum, cell) => sum + readAmountCell(cell, { format, unit: entry.unit, label: 'GST amount' });
   const statedPaise = amountCells.length > 0 ? amountCells.reduce(addAmount, 0) : null;
-  if (Math.abs(statedPaise) > Math.abs(amountPaise)) {
+  const statedBill = { amountPaise, gstPaise: statedPaise, isGstExtra: entry.isGstExtra };
+  const bill = { ...statedBill, ...reconcileStatedGst(statedBill, entry, format) };
+  if (Math.abs(bill.gstPaise) > Math.abs(amountPaise)) {
     throw new SheetError(
       `gstPaise must be at most ${amountPaise}, received ${statedPaise}`,
       'The GST is more than the amount.',
     );
   }
-  const bill = { amountPaise, gstPaise: statedPaise, isGstExtra: entry.isGstExtra };
-  const gstRate = rateCells.length > 0 ? readRate(rateCells) : inferRate(bill);
+  const gstRate = bill.gstRate ?? (rateCells.length > 0 ? readRate(rateCells) : inferRate(bill));
   const { totalPaise, gstPaise } = calculateGst({ ...bill, gstRate });
   return { totalPaise, gstRate, gstPaise };
 }

@@ -3,14 +3,17 @@ import { MAX_AMOUNT_PAISE } from '../../../constants/limits';
 import { ROW_BATCH_SIZE } from '../constants';
 import { detectAmountFormat, isLedgerCredit, parseAmountCell, readAmountCell } from './sheetAmounts';
 import { createDateReader } from './sheetDates';
-import { SheetError } from './sheetError';
+import { SheetError, quoteCell } from './sheetError';
 import { readGst } from './sheetGst';
 import { createTextReader } from './sheetText';
 import { createTotalDetector } from './sheetTotals';
-import { findDirection, findPaymentStatus } from './sheetWords';
+import { findCategoryTerm, findDirection, findPaymentStatus } from './sheetWords';
 
 const MAX_EXCERPT_LENGTH = 160;
-const INCOME_LABEL_PATTERN = /^(?:income$|(?:money|cash|loan|funds?) received\b)/i;
+const INCOME_LABEL_PATTERN =
+  /^(?:income$|(?:money|cash|loan|funds?|amount|amt) (?:received|credited)\b|loan (?:disbursed|released)\b)/i;
+const RECEIPT_LABEL_PATTERN = /^(?:received|recd\.?) from\b/i;
+const SUMMARY_HEADING_PATTERN = /\b(?:summary|abstract|break[- ]?(?:up|down))\b/i;
 
 const SKIP_REASONS = {
   Header: 'Column names or units',
@@ -28,13 +31,19 @@ export function buildExcerpt({ cells }) {
 
 /**
  * Returns the key of SKIP_REASONS for an entry that records no payment, or null.
- * @throws {SheetError} If the entry is part paid and its amount is the whole bill.
+ * @throws {SheetError} If the entry is part paid and its amount is the whole bill, or if it may or may not be a payment.
  */
 function classifyNonPayment(entry, amountPaise, { format, isSignReversed }) {
   if (amountPaise === 0) return parseAmountCell(entry.credit, format) ? 'Received' : 'NoAmount';
   const label = entry.category || entry.notes[0] || '';
   if (findDirection(entry.direction) === 'Credit' || INCOME_LABEL_PATTERN.test(label)) return 'Received';
   if (isLedgerCredit(entry.amount, format) || (isSignReversed && amountPaise > 0)) return 'Received';
+  if (!entry.isPaidAmount && RECEIPT_LABEL_PATTERN.test(label) && !findCategoryTerm(label)) {
+    throw new SheetError(
+      `Row ${entry.rowNumber} is labelled as a receipt of money or of goods`,
+      `${quoteCell(label)} could be money received or a purchase. If it is a purchase, start with what you bought.`,
+    );
+  }
   // An amount in a Paid column was paid, whatever the status of the rest of its bill.
   if (entry.isPaidAmount) return null;
   const statuses = [entry.status, entry.mode].map(findPaymentStatus);
@@ -83,6 +92,8 @@ export function* readEntries(entries, { delimiter, sourceKeyPrefix }, options) {
     const amountPaise = parseAmountCell(entry.amount, amountOptions.format, entry.unit);
     const summaryKind = totalDetector.classifyEntry(entry, amountPaise, isDate(entry.date));
     if (summaryKind) {
+      // A later total includes the opening balance.
+      if (summaryKind === 'Balance' && amountPaise && result.rows.length === 0) totalDetector.addAmount(amountPaise);
       // Undated rows below the closing total are usually a summary, so no date is carried down to them.
       const isClosingTotal = summaryKind === 'Total' && entry.rowNumber >= lastDatedRowNumber;
       if (isClosingTotal) dateText = '';
@@ -96,7 +107,17 @@ export function* readEntries(entries, { delimiter, sourceKeyPrefix }, options) {
 
     if (amountPaise) totalDetector.addAmount(amountPaise);
     const nonPaymentKind = classifyNonPayment(entry, amountPaise, amountOptions);
-    if (nonPaymentKind) return nonPaymentKind;
+    if (nonPaymentKind) {
+      const isBelowTable = nonPaymentKind === 'NoAmount' && entry.rowNumber > lastDatedRowNumber;
+      if (isBelowTable && SUMMARY_HEADING_PATTERN.test(buildExcerpt(entry))) dateText = '';
+      return nonPaymentKind;
+    }
+    if (isDate(entry.billDate)) {
+      throw new SheetError(
+        `Row ${entry.rowNumber} has a billDate and no payment date`,
+        'This row has a bill date but no payment date. If it is paid, fill in when.',
+      );
+    }
     const date = readDate(dateText);
     const money = readMoney(entry, amountPaise, amountOptions);
     const { values, isCategoryUnknown, isModeUnknown } = readText(entry);

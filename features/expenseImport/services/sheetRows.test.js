@@ -34,6 +34,13 @@ it.each([
   '30/6/26,June total,Total,17200',
   '15/6/26,Loan received from bank,,500000',
   ',Balance,,82800',
+  ',टोटल,,17200',
+  ',Tot.,,17200',
+  ',Cash in hand,,5500',
+  ',Budget,,2500000',
+  '15/6/26,Opening cash,,5000',
+  '15/6/26,Amount received from bank,,500000',
+  '****,****,****,****',
   '1/7/26,Balance b/f,,17200',
   'July 2026,,,',
   '15/6/26,Steel,,',
@@ -74,7 +81,7 @@ it('carries a date past a subtotal, but not into a summary below the closing tot
     '16/6/26,,,',
     ',Steel,,750',
     ',Total,,18000',
-    ',Budget,,500000',
+    ',Materials,,17950',
   ]);
   expect(sheet.rows.slice(2).map((row) => row.date)).toEqual(['2026-06-14', '2026-06-16']);
   expect(sheet.errors).toMatchObject([{ rowNumber: 9, message: expect.stringContaining('date is empty') }]);
@@ -87,6 +94,9 @@ it.each([
   [['Date,Category,Amount', '3/4/26,Income,50000', ',Sand,900'], 'Money received, not spent'],
   [['Date,Status,Amount', '3/4/26,Pending,50000', ',Paid,900'], 'Not paid'],
   [['Date,Status,Amount', '3/4/26,Pending,50000', ',Received,900'], 'Not paid'],
+  [['Date,Paid/Pending,Amount', '3/4/26,Yet to pay,50000', ',Paid,900'], 'Not paid'],
+  [['Date,Remarks,Amount', '3/4/26,Not paid,50000', ',No,900'], 'Not paid'],
+  [['Date,Remarks,Amount', '3/4/26,Pending,50000', ',Part paid,900'], 'Not paid'],
   [['Date,Mode,Amount', '3/4/26,Credit,50000', ',Credit card,900'], 'Not paid'],
   [['Date,Bill,Paid,Status', '3/4/26,50000,,Pending', ',2000,900,Pending'], 'No amount paid'],
 ])('imports only the payment in %j', (lines, reason) => {
@@ -94,6 +104,25 @@ it.each([
     rows: [{ date: '2026-04-03', amountPaise: 90000 }],
     skippedRows: [{ rowNumber: 2, reason }],
   });
+});
+
+it.each([
+  [
+    'a subtotal named after its stage',
+    [...FIRST_LINES, '15/6/26,Steel,,800', ',Foundation,,18000'],
+    'total or an expense',
+  ],
+  ['a summary with no total above it', [...FIRST_LINES, ',Summary,,', ',Sand,,9000'], 'date is empty'],
+  [
+    'a receipt of money or of goods',
+    [...FIRST_LINES, '15/6/26,Received from father,,50000'],
+    'money received or a purchase',
+  ],
+  ['a bill with no payment date', ['Bill date,Amount,Paid on', '3/4/26,900,5/4/26', '14/6/26,700,'], 'no payment date'],
+])('reports %s and imports the rows above it', (_, lines, expectedText) => {
+  const sheet = parseSheet(lines);
+  expect(sheet.errors).toMatchObject([{ rowNumber: lines.length, message: expect.stringContaining(expectedText) }]);
+  expect(sheet.rows[0].rowNumber).toBe(2);
 });
 
 it('reports a part-paid row that has no paid amount', () => {

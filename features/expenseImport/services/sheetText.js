@@ -5,6 +5,11 @@ import { joinDetails } from '../../../utils/text';
 import { SheetError } from './sheetError';
 import { createMatchCounter, findCategoryTerm, findModeTerm, memoizeByText, splitWords } from './sheetWords';
 
+// A sheet that only tells material from labour names the material in its particulars.
+const MATERIAL_CATEGORY_PATTERN = /^(?:(?:building|raw) )?materials?$/;
+// A bank statement names the mode in its narration.
+const NOTE_MODE_PATTERN = /\b(?:upi|gpay|phonepe|neft|rtgs|imps|chq|cheque)\b/i;
+
 /** Matches a category or mode cell. One that is unknown, or that says more than its term (`Chq 1042`), is kept. */
 function matchCell(word, findTerm, defaultKey) {
   const words = splitWords(word);
@@ -45,15 +50,16 @@ export function createTextReader({ chosenCategories, chosenModes }) {
      */
     readText(entry) {
       const notes = entry.notes.filter(Boolean);
-      const noteMatches = entry.category === '' ? notes.map(matchNote) : [];
-      const categoryMatch =
-        noteMatches.find((match) => match.isRecognized) ?? noteMatches[0] ?? matchCategory(entry.category);
-      const modeMatch = matchMode(entry.mode);
+      const cellMatch = matchCategory(entry.category);
+      const noteMatches =
+        entry.category === '' || MATERIAL_CATEGORY_PATTERN.test(cellMatch.id) ? notes.map(matchNote) : [];
+      const categoryMatch = noteMatches.find((match) => match.isRecognized) ?? noteMatches[0] ?? cellMatch;
+      const modeMatch = matchMode(entry.mode || (NOTE_MODE_PATTERN.exec(notes.join(' '))?.[0] ?? ''));
 
       const vendorName = entry.vendor.replace(/\s/g, ' ');
       const note = joinDetails(
         ...notes,
-        categoryMatch.isKeptInNote && entry.category,
+        cellMatch.isKeptInNote && entry.category,
         modeMatch.isKeptInNote && entry.mode,
       );
       assertTextLength(vendorName, MAX_NAME_LENGTH, 'vendor’s name');

@@ -3,19 +3,22 @@ import { MONTH_NAMES } from '../../../utils/dates';
 import { SheetError, quoteCell } from './sheetError';
 import { normalizePhrase } from './sheetWords';
 
-const TOTAL_SOURCE = '(?:sub|grand)?totals?|sum|மொத்தம்|மொத்த|कुल|योग';
+const TOTAL_SOURCE = '(?:sub|grand)?totals?|tot|sum|மொத்தம்|மொத்த|कुल|योग|टोटल|एकूण|ಒಟ್ಟು|మొత్తం|ആകെ';
 const MONTH_SOURCE = MONTH_NAMES.map((monthName) => `${monthName}|${monthName.slice(0, 3)}`).join('|');
 const FILLER_SOURCE =
   String.raw`${MONTH_SOURCE}|\d+|grand|sub|net|overall|running|page|day|daily|week|weekly|month|monthly|year|` +
   'amount|expenses?|expenditure|cost|spent|paid|rs|for|of|the|so|far|till|to|date|செலவு|खर्च';
 
-const KEYWORD_PATTERN = new RegExp(`${TOTAL_SOURCE}|bal|forward|[bc]/[fd]`, 'i');
+const KEYWORD_PATTERN = new RegExp(`${TOTAL_SOURCE}|bal|opening|closing|forward|[bc]/[fd]`, 'i');
 // A total station is a surveyor's instrument, and a lump sum is a payment.
 const TOTAL_WORD_PATTERN = new RegExp(`(?:^| )(?<!lump )(?:${TOTAL_SOURCE})(?! station)(?: |$)`);
 const LABEL_WORD_PATTERN = new RegExp(`^(?:${TOTAL_SOURCE}|${FILLER_SOURCE})$`, 'i');
 const GROUP_TOTAL_PATTERN = /totals?$|^(?:sub ?total|total (?:for|of))\b/;
 const CARRIED_BALANCE_PATTERN =
-  /^(?:(?:opening|closing) bal(?:ance)?|(?:(?:bal|balance|total) )?(?:[bc] [fd]|(?:brought|carried) forward))$/;
+  /^(?:(?:opening|closing) (?:bal|balance|cash)|(?:(?:bal|balance|total) )?(?:[bc] [fd]|(?:brought|carried) forward))$/;
+const REMAINDER_PATTERN = /^(?:(?:amount|balance|budget|cash|money) (?:in hand|left|remaining)|budget|remaining)$/;
+// Two amounts often add up to a third by chance.
+const MIN_SUBTOTAL_ROW_COUNT = 3;
 
 function hasOnlyLabelWords(phrase) {
   return phrase.split(' ').every((word) => LABEL_WORD_PATTERN.test(word));
@@ -34,25 +37,34 @@ function classifyDatedRow(texts, summedRowCount) {
   return phrases.every(isTotal) ? 'Total' : null;
 }
 
-function classifyUndatedRow(entry, texts, summedRowCount) {
+function createAmbiguityError(entry, text) {
+  return new SheetError(
+    `Row ${entry.rowNumber} has no date, and only one of its text and its amount is that of a total`,
+    `${quoteCell(text)} could be a total or an expense. If it is an expense, give it a date.`,
+  );
+}
+
+/** @param isSectionSum The amount is the sum of all rows since the start or since the last total. */
+function classifyUndatedRow(entry, texts, summedRowCount, isSectionSum) {
   // An expense may have a summary beside it in unused columns, so those decide only for a row without text.
   const phrases = (texts.length > 0 ? [...texts, entry.date] : entry.cells).filter(Boolean).map(normalizePhrase);
-  const isBalance = (phrase) => CARRIED_BALANCE_PATTERN.test(phrase) || (phrase === 'balance' && texts.length <= 1);
+  const isBalance = (phrase) =>
+    CARRIED_BALANCE_PATTERN.test(phrase) ||
+    (texts.length <= 1 && (phrase === 'balance' || REMAINDER_PATTERN.test(phrase)));
   if (phrases.some(isBalance)) return 'Balance';
 
   const mentionsTotal = phrases.some((phrase) => TOTAL_WORD_PATTERN.test(phrase));
   if (!mentionsTotal) {
     const hasOnlyPeriod = [...texts, entry.date].filter(Boolean).map(normalizePhrase).every(hasOnlyLabelWords);
-    return hasOnlyPeriod && summedRowCount > 1 ? 'Total' : null;
+    if (hasOnlyPeriod && summedRowCount > 1) return 'Total';
+    if (isSectionSum && texts.length === 1) throw createAmbiguityError(entry, texts[0]);
+    return null;
   }
   const isDateLabelled = TOTAL_WORD_PATTERN.test(normalizePhrase(entry.date));
   if (texts.length === 0 || summedRowCount > 1 || isDateLabelled || phrases.some(isTotalLabel)) return 'Total';
   if (texts.length > 1) return null;
   if (summedRowCount === 1 || GROUP_TOTAL_PATTERN.test(phrases[0])) return 'Total';
-  throw new SheetError(
-    `Row ${entry.rowNumber} has no date and mentions a total, but its amount is no sum of the rows above`,
-    `${quoteCell(texts[0])} could be a total or an expense. If it is an expense, give it a date.`,
-  );
+  throw createAmbiguityError(entry, texts[0]);
 }
 
 /** Returns `{ addAmount, countSummedRows, classifyEntry }`, to be called for the rows of a sheet in order. */
@@ -60,6 +72,7 @@ export function createTotalDetector() {
   const rowCountsBySum = new Map([[0, 0]]);
   let sumPaise = 0;
   let rowCount = 0;
+  let sectionStartIndex = 0;
 
   /** Returns the number of rows, ending with the last one added, whose sum is amountPaise, or 0. */
   function countSummedRows(amountPaise) {
@@ -83,7 +96,14 @@ export function createTotalDetector() {
     classifyEntry(entry, amountPaise, hasOwnDate) {
       const texts = [entry.category, entry.vendor, entry.mode, ...entry.notes].filter(Boolean);
       const summedRowCount = amountPaise ? countSummedRows(amountPaise) : 0;
-      return hasOwnDate ? classifyDatedRow(texts, summedRowCount) : classifyUndatedRow(entry, texts, summedRowCount);
+      const endsSection = [rowCount, rowCount - sectionStartIndex].includes(summedRowCount);
+      const isSectionSum = endsSection && summedRowCount >= MIN_SUBTOTAL_ROW_COUNT;
+      if (isSectionSum && !hasOwnDate) sectionStartIndex = rowCount;
+      const kind = hasOwnDate
+        ? classifyDatedRow(texts, summedRowCount)
+        : classifyUndatedRow(entry, texts, summedRowCount, isSectionSum);
+      if (kind === 'Total') sectionStartIndex = rowCount;
+      return kind;
     },
   };
 }

@@ -66,6 +66,7 @@ describe('amounts', () => {
     [['980,50', '12,25'], ',', [98050, 1225]],
     [['12.450,75', '500'], ',', [1245075, 50000]],
     [['500 Dr', '50 Cr'], ',', [50000]],
+    [['500.00', '50.00 Cr', '5.00 Cr'], ',', [50000]],
   ])('reads %j separated by %j', (texts, delimiter, expectedPaise) => {
     expect(listPaise(parseAmounts(texts, delimiter))).toEqual(expectedPaise);
     expect(parseAmounts(texts, delimiter).errors).toEqual([]);
@@ -76,6 +77,7 @@ describe('amounts', () => {
     [['12,50', '41,000'], ';', 'two ways'],
     [['1.234', '41000'], ';', 'two ways'],
     [['500-', '41000'], ',', 'minus sign'],
+    [['Rs-500/-', '41000'], ',', 'minus sign'],
     [['#REF!', '41000'], ',', '“#REF!” is not a number'],
     [['$500', '41000'], ',', 'not a number of rupees'],
     [['500 600', '41000'], ',', 'two ways'],
@@ -103,6 +105,9 @@ describe('GST', () => {
     ['Amount,GST', '1180,0.18'],
     ['Amount,GST rate', '1180,0.18'],
     ['Amount,GST @ 18%,Total', '1000,180,1180'],
+    ['Amount,GST 18%', '1000,180'],
+    ['Amount,GST %,GST amount', '1000,18,180'],
+    ['Amount,GST,Total,Paid', '10000,1800,11800,1180'],
     ['Taxable value,CGST,SGST', '1000,90,90'],
     ['Amount (excl. GST),CGST %,SGST %', '1000,9,9'],
   ])('reads %j with %j as ₹1,180 including 18%%', (titles, cells) => {
@@ -163,6 +168,12 @@ describe('words', () => {
       'Steel Cheque',
       'Sand Cash',
       'Sand UPI',
+    ]);
+  });
+
+  it('takes the category of a Material from its particulars, and a missing mode from its narration', () => {
+    expect(parseSheet(['Date,Type,Narration,Amount', '3/4/26,Material.,UPI/4123/M-sand,5']).rows).toMatchObject([
+      { category: 'Sand', mode: 'UPI', note: 'UPI/4123/M-sand · Material.' },
     ]);
   });
 

@@ -11,8 +11,8 @@ const QUALIFIER_TERMS = new Set('cement steel iron wood water window door gate g
 const STATUS_PATTERNS = {
   Paid: /^(?:paid|yes|y|true|done|cleared|settled)$/,
   Unpaid:
-    /^(?:no|n|false|(?:un|not |not yet |to be )paid|pending|(?:over)?due|to pay|planned|cancell?ed|failed|(?:on )?credit|udhaa?r)$/,
-  PartPaid: /^(?:partial|(?:part|partly|partially|half) paid)$/,
+    /^(?:no|n|false|(?:un|not |not yet |to be )paid|(?:payment )?(?:pending|due)|overdue|(?:yet )?to pay|planned|cancell?ed|failed|(?:on )?credit|udhaa?r)$/,
+  PartPaid: /^(?:partial|(?:part|partly|partially|half) paid|bal(?:ance)? (?:pending|due))$/,
 };
 const DIRECTION_PATTERNS = {
   Debit: /^(?:debit|dr|expenses?|payment|paid|spent|(?:cash |money )?out|withdrawal)$/,

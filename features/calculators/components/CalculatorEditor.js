@@ -10,7 +10,7 @@ import { ROUTES } from '../../../constants/routes';
 import { useDeps } from '../../../contexts/DepsContext';
 import useCalculatorForm from '../hooks/useCalculatorForm';
 import useCalculatorUnits from '../hooks/useCalculatorUnits';
-import { getHouseInputs, getInitialValues } from '../services/calculatorValues';
+import { getHouseChanges, getHouseInputs } from '../services/calculatorValues';
 import { shareEstimate } from '../services/estimateSharing';
 import { NO_HOUSE_LABEL, buildHouseOptions } from '../services/houseOptions';
 import BudgetActions from './BudgetActions';
@@ -45,11 +45,7 @@ export default function CalculatorEditor({
     const id = await pickOption({ title: 'House', options: buildHouseOptions(houses), selectedKey: houseId });
     if (id === undefined || id === houseId) return;
     setHouseId(id);
-    if (id === null) return;
-    const values = getInitialValues(calculator, getHouseInputs(calculator, findHouse(id)));
-    formState.setValues(
-      Object.fromEntries(Object.keys(calculator.houseColumns).map((field) => [field, values[field]])),
-    );
+    if (id !== null) formState.setValues(getHouseChanges(calculator, form.getValues(), house, findHouse(id)));
   }
 
   function openEstimateForm() {

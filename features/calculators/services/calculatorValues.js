@@ -37,6 +37,18 @@ export function getInitialValues({ rules }, inputs = {}) {
   return values;
 }
 
+/** Returns the values that change with the house. A typed value stays if nextHouse has none to replace it. */
+export function getHouseChanges(calculator, values, previousHouse, nextHouse) {
+  const nextInputs = getHouseInputs(calculator, nextHouse);
+  const nextValues = getInitialValues(calculator, nextInputs);
+  const previousValues = getInitialValues(calculator, getHouseInputs(calculator, previousHouse));
+  return Object.fromEntries(
+    Object.keys(nextInputs)
+      .filter((field) => nextInputs[field] !== undefined || values[field] === previousValues[field])
+      .map((field) => [field, nextValues[field]]),
+  );
+}
+
 /** An empty field is 0 where 0 is allowed, and otherwise an error. */
 function toRawInputs({ rules }, values) {
   const toInput = (field) => (values[field] === null && rules[field].min === 0 ? 0 : values[field]);

@@ -2,6 +2,7 @@ import { findOption } from '../../../utils/collections';
 import {
   evaluateValues,
   getDerivedValues,
+  getHouseChanges,
   getInitialValues,
   listInputFields,
   listOverriddenFields,
@@ -70,4 +71,14 @@ it('derives the width of a block from an edited wall thickness, and keeps edited
     brickWidthMm: 100,
     brickHeightMm: 200,
   });
+});
+
+it.each([
+  ['keeps a typed area if the house has none', 1800, 0, {}],
+  ['replaces a typed area with that of the house', 1800, 800, { builtUpSqft: 800 }],
+  ['does not pass the area of one house to another', 1500, 0, { builtUpSqft: 1000 }],
+])('a change of house %s', (_, builtUpSqft, nextHouseSqft, expectedChanges) => {
+  const calculator = findOption(CALCULATORS, 'ConstructionCost');
+  const houses = [{ builtUpSqft: 1500 }, { builtUpSqft: nextHouseSqft }];
+  expect(getHouseChanges(calculator, { builtUpSqft }, ...houses)).toEqual(expectedChanges);
 });

@@ -8,7 +8,7 @@ import { EXPENSE_CATEGORIES, PAYMENT_MODES } from '../../expenses/constants';
 import { ROW_GROUPS } from '../constants';
 import { listMissingFields } from '../services/columnTitles';
 import { isRowSelected } from '../services/duplicateRows';
-import { alignDateColumn, assignColumnField } from '../services/sheetColumns';
+import { assignColumnField, selectAmountTable } from '../services/sheetColumns';
 import ColumnRow from './ColumnRow';
 import ImportTotalCard from './ImportTotalCard';
 import OmittedRow from './OmittedRow';
@@ -86,7 +86,7 @@ function buildColumnsTab({ preview, options, updateView, updateOptions }) {
     updateView({ tab: 'Columns' });
     const nextFields = assignColumnField(columnFields, columnIndex, field);
     const titles = preview.columns.map((column) => column.title);
-    return updateOptions({ columnFields: field === 'amount' ? alignDateColumn(nextFields, titles) : nextFields });
+    return updateOptions({ columnFields: field === 'amount' ? selectAmountTable(nextFields, titles) : nextFields });
   }
 
   return {

@@ -74,12 +74,26 @@ function describeColumns(titles, sampleRecords) {
   });
 }
 
-/** Tables that stand side by side repeat the date's title. Each table's date is the last one before its amount. */
-export function alignDateColumn(columnFields, titles) {
-  const dateTitle = titles[columnFields.indexOf('date')]?.toLowerCase();
+/**
+ * Returns columnFields with the date, if its title repeats, in the last such column before the amount. If the amount's
+ * title repeats too, tables stand side by side, and the columns of the other tables become unused.
+ */
+export function selectAmountTable(columnFields, titles) {
   const amountIndex = columnFields.indexOf('amount');
-  const dateIndex = titles.findLastIndex((title, index) => index < amountIndex && title.toLowerCase() === dateTitle);
-  return dateTitle && dateIndex >= 0 ? assignColumnField(columnFields, dateIndex, 'date') : columnFields;
+  function listRepeats(field) {
+    const fieldTitle = titles[columnFields.indexOf(field)]?.toLowerCase();
+    return [...titles.keys()].filter((index) => fieldTitle && titles[index].toLowerCase() === fieldTitle);
+  }
+  const dateIndexes = listRepeats('date');
+  const tableIndex = dateIndexes.findLastIndex((index) => index < amountIndex);
+  if (dateIndexes.length < 2 || tableIndex < 0 || columnFields.lastIndexOf('amount') > amountIndex) return columnFields;
+
+  const fields = assignColumnField(columnFields, dateIndexes[tableIndex], 'date');
+  if (listRepeats('amount').length < 2) return fields;
+  const [startIndex, endIndex = Infinity] = dateIndexes.slice(tableIndex).map((index) => index - dateIndexes[0]);
+  return fields.map((field, index) =>
+    index === amountIndex || (index >= startIndex && index < endIndex) ? field : null,
+  );
 }
 
 /** Returns the key of SHEET_FIELDS for each of titles. */
@@ -95,7 +109,7 @@ export function detectColumnFields(titles, sampleRecords) {
   for (const [field, fieldCandidates] of groupBy(candidates, (column) => column.field)) {
     for (const { index } of selectColumns(field, fieldCandidates)) columnFields[index] = field;
   }
-  return alignDateColumn(columnFields, titles);
+  return selectAmountTable(columnFields, titles);
 }
 
 /** Returns columnFields with field at columnIndex, and in no other column unless it is repeatable. */

@@ -1,5 +1,5 @@
 import { parseSheet } from '../../../tests/support/expenseSheets';
-import { alignDateColumn, assignColumnField } from './sheetColumns';
+import { assignColumnField, selectAmountTable } from './sheetColumns';
 
 const listRupees = (lines, options) => parseSheet(lines, options).rows.map((row) => row.amountPaise / 100);
 
@@ -79,8 +79,9 @@ it('reads every row of a sheet without a header once the owner has chosen its co
 it('takes the date of the table that holds the amount, where two stand side by side', () => {
   const lines = ['Date,Received,Date,Spent', '1/4/26,5000,3/4/26,900', ',,14/4/26,700'];
   expect(parseSheet(lines).rows.map((row) => row.date)).toEqual(['2026-04-03', '2026-04-14']);
-  const titles = ['Date', 'Amount', 'Date', 'Amount'];
-  expect(alignDateColumn(['date', null, null, 'amount'], titles)).toEqual([null, null, 'date', 'amount']);
+  const titles = ['Date', 'Item', 'Amount', 'Date', 'Name', 'Amount'];
+  const chosenFields = ['date', 'note', null, null, 'vendor', 'amount'];
+  expect(selectAmountTable(chosenFields, titles)).toEqual([null, null, null, 'date', 'vendor', 'amount']);
 });
 
 it('puts particulars before remarks in the note, in any column order', () => {

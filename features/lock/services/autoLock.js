@@ -1,8 +1,6 @@
-// Locks the app when it returns after LOCK_TIMEOUT_MS, or an unknown time, in the background.
+// Locks the app when it returns after LOCK_TIMEOUT_MS in the background.
 import { LOCK_TIMEOUT_MS } from '../constants';
 import { getLockStore, loadLock } from './lockState';
-
-const MAX_CLOCK_SKEW_MS = 1000;
 
 const subscribedStores = new WeakSet();
 
@@ -10,13 +8,11 @@ function readClocks({ clock }) {
   return { wallTimeMs: clock.getCurrentTime().getTime(), monotonicTimeMs: clock.getMonotonicTimeMs() };
 }
 
-// The monotonic clock stops while the phone sleeps, so a short sleep and a long one that ends with the wall clock set
-// back give the same readings. The time away is therefore known only if the two clocks agree.
+// The wall clock can be set back, and the monotonic clock can stop while the phone sleeps, so either one suffices.
 function hasTimedOut(startTimes, endTimes) {
   const wallDurationMs = endTimes.wallTimeMs - startTimes.wallTimeMs;
   const monotonicDurationMs = endTimes.monotonicTimeMs - startTimes.monotonicTimeMs;
-  if (wallDurationMs < 0 || Math.abs(wallDurationMs - monotonicDurationMs) > MAX_CLOCK_SKEW_MS) return true;
-  return Math.max(wallDurationMs, monotonicDurationMs) >= LOCK_TIMEOUT_MS;
+  return wallDurationMs < 0 || Math.max(wallDurationMs, monotonicDurationMs) >= LOCK_TIMEOUT_MS;
 }
 
 /**

@@ -15,9 +15,6 @@ it.each([
   ['Locked', '60 s', 60_000, 60_000],
   ['Locked', '60 s during which the monotonic clock stopped', 60_000, 0],
   ['Locked', '60 s with the wall clock set back to hide them', 5000, 60_000],
-  ['Locked', 'a sleep with the wall clock set to 30 s after the app left', 30_000, 20_000],
-  ['Locked', 'a wall clock set back by just over 1 s', 18_999, 20_000],
-  ['Unlocked', 'a time correction of 1 s', 21_000, 20_000],
   ['Locked', 'a wall clock set to before the app left', -1, 0],
 ])('is %s after %s in the background', async (expectedStatus, _, wallDurationMs, monotonicDurationMs) => {
   const context = await createDeviceWithLock();

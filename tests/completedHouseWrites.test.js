@@ -8,6 +8,7 @@ import { createExpense, deleteExpense, updateExpense } from '../features/expense
 import { completeHouse } from '../features/houses/services/houseService';
 import { createDelivery, deleteDelivery, updateDelivery } from '../features/materials/services/deliveryService';
 import { createMaterial, materialRecord, setMaterialArchived } from '../features/materials/services/materialService';
+import { saveReconciledStockEntry } from '../features/materials/services/openingStock';
 import { createStockMove, deleteStockMove, saveStockEntry } from '../features/materials/services/stockMoveService';
 import { createAdjustment, deleteAdjustment, updateAdjustment } from '../features/payments/services/adjustmentService';
 import { createBillEntry, updateBillEntry } from '../features/payments/services/billEntryService';
@@ -37,7 +38,7 @@ const EXEMPT_SERVICES = {
   backups: 'recordBackup confirmBackup restoreBackup recoverFromBackup rebuildDatabase loadTable',
   reminders: 'syncReminders startReminderAutoSync replaceDeliveredReminders',
   stepsOfOtherServices: `ensureCreditAccount writeStockMove removeStockMove saveCrews saveMainWarranty linkPredecessor
-    deleteImportMarker mergeImportMarkers defineHouseRecord`,
+    deleteImportMarker mergeImportMarkers defineHouseRecord subtractOpeningOverlap`,
 };
 
 /** Maps the name of each construction write service to one call of it, or to a list of calls. */
@@ -93,6 +94,7 @@ function buildRefusedWrites(fixture) {
     setMaterialArchived: () => setMaterialArchived(deps, materialId, true),
     createStockMove: () => createStockMove(deps, { materialId, qty: -1 }),
     saveStockEntry: () => saveStockEntry(deps, changes, fixture.moveId),
+    saveReconciledStockEntry: () => saveReconciledStockEntry(deps, changes, fixture.moveId),
     deleteStockMove: () => deleteStockMove(deps, fixture.moveId),
     createDelivery: () => createDelivery(deps, fixture.delivery),
     updateDelivery: () => updateDelivery(deps, deliveryId, changes),

@@ -1,4 +1,5 @@
 // Adds, edits or shows a delivery: its stock receipt and its bill.
+import RecordForm from '../../components/forms/RecordForm';
 import { confirmAction, confirmDeletion } from '../../components/overlays/dialogs';
 import { showToast } from '../../contexts/overlays';
 import useHouse from '../../features/houses/hooks/useHouse';
@@ -14,7 +15,6 @@ import { getMaterial } from '../../features/materials/services/materialQueries';
 import { deliverySchema } from '../../features/materials/services/materialSchemas';
 import { formatStockQuantity } from '../../features/materials/services/materialText';
 import { deleteStockMove } from '../../features/materials/services/stockMoveService';
-import LedgerForm from '../../features/payments/components/LedgerForm';
 import { formatRupees } from '../../utils/money';
 import { resolveDuplicate } from '../expenseForm/balanceDialogs';
 import DeliveryFields from './DeliveryFields';
@@ -79,14 +79,13 @@ export default function DeliveryFormScreen({ navigation, route }) {
   };
 
   return (
-    <LedgerForm
-      isEditing={Boolean(moveId)}
+    <RecordForm
       {...(moveId ? editProps : addProps)}
       subtitle={houseName}
       schema={deliverySchema}
       isReadOnly={isCompleted}
     >
       <DeliveryFields houseId={houseId} isNew={!moveId} />
-    </LedgerForm>
+    </RecordForm>
   );
 }

@@ -1,4 +1,5 @@
 // Adds, repeats, edits or shows a bill. On a Completed house it edits only a payment that was recorded there.
+import RecordForm from '../../components/forms/RecordForm';
 import { confirmDeletion } from '../../components/overlays/dialogs';
 import { ROUTES } from '../../constants/routes';
 import { showToast } from '../../contexts/overlays';
@@ -6,7 +7,6 @@ import { deleteExpense, findExpense } from '../../features/expenses/services/exp
 import useHouse from '../../features/houses/hooks/useHouse';
 import { buildDeliveryDeletion } from '../../features/materials/components/deliveryDeletion';
 import DeliveryFootnote from '../../features/materials/components/DeliveryFootnote';
-import LedgerForm from '../../features/payments/components/LedgerForm';
 import ResultingBalance from '../../features/payments/components/ResultingBalance';
 import { getResultingBalancePaise } from '../../features/payments/services/balanceChoices';
 import {
@@ -86,8 +86,7 @@ export default function ExpenseFormScreen({ navigation, route }) {
   const addProps = { title: 'Add expense', onSave: createBillEntry, onSaved: closeNewEntry, getNextValues };
 
   return (
-    <LedgerForm
-      isEditing={Boolean(expenseId)}
+    <RecordForm
       {...(expenseId ? editProps : addProps)}
       subtitle={houseName}
       schema={billEntrySchema}
@@ -98,6 +97,6 @@ export default function ExpenseFormScreen({ navigation, route }) {
     >
       <ExpenseFields houseId={houseId} expenseId={expenseId} isCorrection={isCorrection} />
       {Boolean(expenseId) && <DeliveryFootnote expenseId={expenseId} />}
-    </LedgerForm>
+    </RecordForm>
   );
 }

@@ -3,12 +3,12 @@ import { useWatch } from 'react-hook-form';
 import Notice from '../../components/common/Notice';
 import DateField from '../../components/forms/DateField';
 import MoreSection from '../../components/forms/MoreSection';
+import RecordForm from '../../components/forms/RecordForm';
 import { confirmDeletion } from '../../components/overlays/dialogs';
 import SplitSwitch from '../../features/expenses/components/SplitSwitch';
 import useHouse from '../../features/houses/hooks/useHouse';
 import { buildDeliveryDeletion } from '../../features/materials/components/deliveryDeletion';
 import DeliveryFootnote from '../../features/materials/components/DeliveryFootnote';
-import LedgerForm from '../../features/payments/components/LedgerForm';
 import {
   createPurchase,
   deletePurchase,
@@ -85,8 +85,7 @@ export default function PurchaseFormScreen({ route }) {
   };
 
   return (
-    <LedgerForm
-      isEditing={Boolean(purchaseId)}
+    <RecordForm
       {...(purchaseId ? editProps : addProps)}
       subtitle={houseName}
       schema={purchaseSchema}
@@ -94,6 +93,6 @@ export default function PurchaseFormScreen({ route }) {
     >
       <PurchaseFields houseId={houseId} purchaseId={purchaseId} />
       {Boolean(purchaseId) && <DeliveryFootnote purchaseId={purchaseId} />}
-    </LedgerForm>
+    </RecordForm>
   );
 }

@@ -18,6 +18,7 @@ export default function CategoryBudgetFormScreen({ route }) {
   const { house, houseName } = useHouse(houseId);
   return (
     <RecordForm
+      isEditing
       title="Planned amounts"
       subtitle={houseName}
       schema={categoryBudgetsSchema}

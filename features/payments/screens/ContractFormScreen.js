@@ -1,12 +1,12 @@
 // Adds or edits a Contract. A new one goes on to offer the vendor's unlinked expenses.
 import { useWatch } from 'react-hook-form';
 import Footnote from '../../../components/common/Footnote';
+import RecordForm from '../../../components/forms/RecordForm';
 import { ROUTES } from '../../../constants/routes';
 import { formatRupees } from '../../../utils/money';
 import useHouse from '../../houses/hooks/useHouse';
 import { resolveLoggedAdvance, resolveOverflow } from '../components/contractDialogs';
 import ContractFields from '../components/ContractFields';
-import LedgerForm from '../components/LedgerForm';
 import { getUnscheduledPaise, newContractSchema, storedContractSchema } from '../services/contractSchema';
 import { listUnlinkedExpenses } from '../services/paymentService';
 import {
@@ -63,13 +63,13 @@ export default function ContractFormScreen({ navigation, route }) {
   };
 
   return (
-    <LedgerForm
+    <RecordForm
       isEditing={Boolean(scheduleId)}
       {...(scheduleId ? editProps : addProps)}
       subtitle={houseName}
       summary={<CoverageSummary />}
     >
       <ContractFields houseId={houseId} isNew={!scheduleId} />
-    </LedgerForm>
+    </RecordForm>
   );
 }

@@ -1,11 +1,11 @@
 // Adds, edits or shows one installment of a Contract.
 import DateField from '../../../components/forms/DateField';
 import MoneyField from '../../../components/forms/MoneyField';
+import RecordForm from '../../../components/forms/RecordForm';
 import TextField from '../../../components/forms/TextField';
 import { confirmDeletion } from '../../../components/overlays/dialogs';
 import useHouse from '../../houses/hooks/useHouse';
 import { offerHigherTotal } from '../components/contractDialogs';
-import LedgerForm from '../components/LedgerForm';
 import { installmentSchema } from '../services/contractSchema';
 import { deleteInstallment, getInstallmentFormValues } from '../services/installmentService';
 import { getContractFormValues, updateSchedule } from '../services/scheduleService';
@@ -37,8 +37,7 @@ export default function InstallmentFormScreen({ route }) {
   };
 
   return (
-    <LedgerForm
-      isEditing={Boolean(installmentId)}
+    <RecordForm
       title="Add installment"
       subtitle={houseName}
       schema={installmentSchema}
@@ -56,6 +55,6 @@ export default function InstallmentFormScreen({ route }) {
         isOptional
         hint="A stage can wait for its date until the work is near"
       />
-    </LedgerForm>
+    </RecordForm>
   );
 }

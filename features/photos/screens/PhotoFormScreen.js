@@ -73,6 +73,7 @@ export default function PhotoFormScreen({ route }) {
 
   return (
     <RecordForm
+      isEditing
       title={`${isCompleted ? 'View' : 'Edit'} ${isBatch ? formatCount(photoIds.length, 'photo') : 'photo'}`}
       subtitle={houseName}
       schema={photoFormSchema}

@@ -123,6 +123,13 @@ test.describe('with a material', () => {
     await app.pressButton('Close');
     await expect(app.getControl('group', 'Last rate: ₹395')).toBeVisible();
     expect(await getTotals(app)).toMatchObject({ stock: 50, spentPaise: 500_000, owedPaise: 1_475_000 });
+
+    await app.callService('createAdvance', { houseId, contactId, category: 'Cement', amountPaise: 2_000_000 });
+    await app.pressButton('Add delivery');
+    await expect(app.getControl('radio', 'Paid now')).toBeChecked();
+    await app.pressButton('Marutham Cements');
+    await expect(app.getButton(/^Supplier:/)).toContainText('Marutham Cements');
+    await expect(app.getControl('radio', 'Pay later')).toBeChecked();
   });
 
   test('a delivery that a contract covers drops its expense after a confirmation', async ({ app }) => {

@@ -1,5 +1,6 @@
 // The fields of the delivery form.
 import { useWatch } from 'react-hook-form';
+import Column from '../../components/common/Column';
 import Notice from '../../components/common/Notice';
 import Row from '../../components/common/Row';
 import AttachmentField from '../../components/forms/AttachmentField';
@@ -10,6 +11,7 @@ import SelectField from '../../components/forms/SelectField';
 import TextField from '../../components/forms/TextField';
 import ContactField from '../../features/contacts/components/ContactField';
 import GstField from '../../features/expenses/components/GstField';
+import RecentVendorChips from '../../features/expenses/components/RecentVendorChips';
 import { EXPENSE_CATEGORIES } from '../../features/expenses/constants';
 import MaterialField from '../../features/materials/components/MaterialField';
 import UnitField from '../../features/materials/components/UnitField';
@@ -27,6 +29,7 @@ export default function DeliveryFields({ houseId, isNew }) {
   });
   const storedMaterial = useLiveQuery(findMaterial, materialId).data;
   const material = materialId ? storedMaterial : newMaterial;
+  const lastSupplier = material?.supplier;
   const hasBillFields = payment !== 'None' && !isBillLocked;
 
   return (
@@ -59,13 +62,21 @@ export default function DeliveryFields({ houseId, isNew }) {
         />
       ) : (
         <>
-          <ContactField
-            name="contactId"
-            label="Supplier"
-            houseId={houseId}
-            isRequired={payment === 'Later'}
-            onChange={changes.changeSupplier}
-          />
+          <Column gap="sm">
+            <ContactField
+              name="contactId"
+              label="Supplier"
+              houseId={houseId}
+              isRequired={payment === 'Later'}
+              onChange={changes.changeSupplier}
+            />
+            {isNew && lastSupplier && !lastSupplier.isArchived && (
+              <RecentVendorChips
+                vendors={[{ contactId: lastSupplier.id, name: lastSupplier.name }]}
+                onChange={changes.changeSupplier}
+              />
+            )}
+          </Column>
           <DeliveryPaymentFields houseId={houseId} changes={changes} />
           <AttachmentField name="attachments" label="Bill photos" itemLabel="Bill photo" isPdfAllowed />
         </>

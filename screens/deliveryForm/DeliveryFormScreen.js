@@ -56,7 +56,7 @@ export default function DeliveryFormScreen({ navigation, route }) {
     async getNextValues(deps, { date, contactId, payment, isPaymentChosen, dueDate }, material) {
       showStockToast(material);
       const defaults = await getDeliveryDefaults(deps, { houseId, contactId });
-      return { ...defaults, date, payment, isPaymentChosen, dueDate, isSupplierChosen: contactId !== null };
+      return { ...defaults, date, payment, isPaymentChosen, dueDate };
     },
   };
   const editProps = {

@@ -9,11 +9,10 @@ import {
 import { suggestMaterialFields } from '../../features/materials/services/materialService';
 import { setFormValues } from '../expenseForm/setFormValues';
 
-/** Returns onChange handlers. On a new delivery, the supplier and payment are suggested until the owner chooses them. */
+/** Returns onChange handlers. On a new delivery, the payment follows the supplier until the owner chooses one. */
 export default function useDeliveryChanges({ houseId, isNew }) {
   const deps = useDeps();
   const form = useFormContext();
-  const isSuggested = (flagName) => isNew && !form.getValues(flagName);
 
   function applyChanges(changes) {
     setFormValues(form, changes);
@@ -25,10 +24,8 @@ export default function useDeliveryChanges({ houseId, isNew }) {
   }
 
   async function changeMaterial(materialId, newMaterial = null) {
-    const { category, contactId, payment } = await getDeliveryDefaults(deps, { houseId, materialId, newMaterial });
+    const { category } = await getDeliveryDefaults(deps, { houseId, materialId, newMaterial });
     applyChanges({ materialId, newMaterial, category });
-    if (isSuggested('isSupplierChosen'))
-      applyChanges({ contactId, ...(isSuggested('isPaymentChosen') && { payment }) });
   }
 
   return {
@@ -41,9 +38,8 @@ export default function useDeliveryChanges({ houseId, isNew }) {
       updatePrice(false);
     },
     async changeSupplier(contactId) {
-      form.setValue('isSupplierChosen', true);
       const payment = await suggestDeliveryPayment(deps, { houseId, contactId });
-      if (isSuggested('isPaymentChosen')) form.setValue('payment', payment);
+      if (isNew && !form.getValues('isPaymentChosen')) form.setValue('payment', payment);
     },
     changePayment() {
       form.setValue('isPaymentChosen', true);

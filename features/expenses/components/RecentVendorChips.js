@@ -6,7 +6,8 @@ import { SPACING } from '../../../constants/theme';
 
 const VENDOR_CHIP_COUNT = 6;
 
-export default function RecentVendorChips({ vendors }) {
+/** @param props.onChange Receives the contactId of the pressed chip. */
+export default function RecentVendorChips({ vendors, onChange }) {
   const form = useFormContext();
   const selectedContactId = useWatch({ name: 'contactId' });
 
@@ -14,9 +15,11 @@ export default function RecentVendorChips({ vendors }) {
   function applyVendor({ contactId, category, mode, gstRate }) {
     form.setValue('contactId', contactId);
     for (const [fieldName, value] of Object.entries({ category, mode, gstRate })) {
-      if (form.getValues(fieldName) === form.formState.defaultValues[fieldName]) form.setValue(fieldName, value);
+      const isDefault = form.getValues(fieldName) === form.formState.defaultValues[fieldName];
+      if (isDefault && value !== undefined) form.setValue(fieldName, value);
     }
     form.clearErrors(['category', 'contactId']);
+    onChange?.(contactId);
   }
 
   if (selectedContactId || vendors.length === 0) return null;

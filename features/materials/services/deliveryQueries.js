@@ -37,12 +37,11 @@ export async function suggestDeliveryPayment(deps, { houseId, contactId }) {
   return contactId && (await getVendorTerms(deps, { houseId, contactId })).heldAdvancePaise > 0 ? 'Later' : 'Now';
 }
 
-/** Resolves to the values of a new delivery. Without contactId, the supplier is the last one of the material. */
-export function getDeliveryDefaults(deps, { houseId, materialId = null, newMaterial = null, contactId }) {
+/** Resolves to the values of a new delivery. */
+export function getDeliveryDefaults(deps, { houseId, materialId = null, newMaterial = null, contactId = null }) {
   return readSnapshot(deps, async (deps) => {
-    const { category = null, supplier } = materialId ? await getMaterial(deps, materialId) : (newMaterial ?? {});
-    const lastSupplierId = supplier && !supplier.isArchived ? supplier.id : null;
-    const vendor = { houseId, contactId: contactId === undefined ? lastSupplierId : contactId };
+    const { category = null } = materialId ? await getMaterial(deps, materialId) : (newMaterial ?? {});
+    const vendor = { houseId, contactId };
     return {
       ...(await getPurchaseDefaults(deps, houseId)),
       ...vendor,

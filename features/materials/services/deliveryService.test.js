@@ -69,11 +69,13 @@ it('writes no half, and no new material, if any part is refused', async () => {
   expect(await dumpTables(deps)).toEqual(expectedTables);
 });
 
-it('starts with the last supplier, on credit if they hold an advance', async () => {
+it('starts without a supplier, and on credit for one who holds an advance', async () => {
+  const getDefaults = (fields) => getDeliveryDefaults(deps, { houseId, materialId, ...fields });
   await addDelivery();
-  expect(await getDeliveryDefaults(deps, { houseId, materialId })).toMatchObject({ contactId, payment: 'Now' });
+  expect(await getDefaults({ contactId })).toMatchObject({ contactId, payment: 'Now' });
   await createAdvance(deps, { houseId, contactId, category: 'Cement', amountPaise: 500_000 });
-  expect(await getDeliveryDefaults(deps, { houseId, materialId })).toMatchObject({ contactId, payment: 'Later' });
+  expect(await getDefaults({ contactId })).toMatchObject({ contactId, payment: 'Later' });
+  expect(await getDefaults()).toMatchObject({ contactId: null, payment: 'Now' });
 });
 
 it('keeps the bill photo and counts the amount once through every change of payment', async () => {

@@ -61,6 +61,7 @@ module.exports = {
     // Mods run in reverse order, so this one sees the entitlement that expo-notifications adds.
     './plugins/withoutPushEntitlement',
     './plugins/withICloudBackupExclusion',
+    './plugins/withIosSourceMap',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
     [

@@ -166,3 +166,13 @@ it('installs no update, analytics or crash reporting package', () => {
   const pattern = /node_modules\/(expo-updates|expo-insights)$|analytics|firebase|sentry|bugsnag|crashlytics/;
   expect(Object.keys(packageLock.packages).filter((packagePath) => pattern.test(packagePath))).toEqual([]);
 });
+
+it('writes a source map in the iOS release configurations only', () => {
+  const configurations = readOutputFile('ios/Plinthbook.xcodeproj/project.pbxproj').split(
+    'isa = XCBuildConfiguration;',
+  );
+  const configurationNames = configurations
+    .filter((text) => text.includes('SOURCEMAP_FILE = "$(SRCROOT)/main.jsbundle.map";'))
+    .map((text) => /\tname = (\w+);/.exec(text)[1]);
+  expect(configurationNames).toEqual(['Release', 'Release']);
+});

@@ -1,4 +1,5 @@
 import { generateDemoData } from '../../../dev/demoData';
+import { readAllPages } from '../../../tests/support/readAllPages';
 import { createTestDeps } from '../../../tests/support/testDeps';
 import { sumBy } from '../../../utils/collections';
 import { createContact } from '../../contacts/services/contactService';
@@ -8,20 +9,26 @@ import { createExpense } from './expenseService';
 
 it('pages through every bill exactly once, in agreement with the totals', async () => {
   const deps = await createTestDeps();
-  const { houseId } = await generateDemoData(deps, { hasMedia: false });
-  const bills = [];
-  let cursor;
-  do {
-    const page = await listExpenses(deps, { houseId, cursor, limit: 7 });
-    bills.push(...page.rows);
-    cursor = page.nextCursor;
-  } while (cursor);
+  const { houseId } = await generateDemoData(deps, { size: 'usual', hasMedia: false });
+  expect((await getExpenseTotals(deps, { houseId })).totalPaise).toBe(await getSpentPaise(deps, houseId));
 
-  expect(sumBy(bills, 'amountPaise')).toBe(await getSpentPaise(deps, houseId));
-  expect(await getExpenseTotals(deps, { houseId })).toMatchObject({
-    totalPaise: sumBy(bills, 'amountPaise'),
-    billCount: new Set(bills.map((bill) => bill.id)).size,
-  });
+  // A page of 7 matches lies within the newest rows, and one of 1,200 does not.
+  for (const [limit, filter] of [
+    [70, {}],
+    [7, { query: 'cement' }],
+    [1200, { query: 'cement' }],
+    [1200, { query: 'e' }],
+    [70, { query: 'e', startDate: '2025-06-01', endDate: '2026-11-30' }],
+  ]) {
+    const bills = await readAllPages(deps, listExpenses, { houseId, ...filter, limit });
+    const sortKeys = bills.map(({ date, id }) => date + id);
+    expect(bills.length).toBeGreaterThan(7);
+    expect(sortKeys).toEqual([...new Set(sortKeys)].sort().reverse());
+    expect(await getExpenseTotals(deps, { houseId, ...filter })).toMatchObject({
+      totalPaise: sumBy(bills, 'amountPaise'),
+      billCount: bills.length,
+    });
+  }
 });
 
 describe('filters', () => {

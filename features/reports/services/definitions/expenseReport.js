@@ -28,32 +28,39 @@ const COLUMNS = [
   buildMoneyColumn('amountPaise', 'Amount'),
 ];
 
-function toRow([date, category, contactId, note, mode, gstRate, gstPaise, amountPaise, isSplit], contactNames) {
-  return {
+// One JSON array per column is the fastest way to read this many rows, and a join on contacts would add a quarter.
+async function listRows({ database }, scope) {
+  const contactNames = new Map(
+    await database.getJson(sql`SELECT json_group_array(json_array(id, name)) FROM contacts`),
+  );
+  const jsonArrays = await database.getFirst(sql`
+    SELECT json_group_array(date), json_group_array(category), json_group_array(contactId), json_group_array(note),
+      json_group_array(mode), json_group_array(gstRate), json_group_array(gstPaise), json_group_array(amountPaise)
+    FROM (
+      SELECT date, category, contactId, note, mode, gstRate, gstPaise, amountPaise
+      FROM expenses WHERE ${buildExpenseCondition(scope)} ORDER BY date, groupId, category)`);
+  const [dates, categories, contactIds, notes, modes, gstRates, gstAmountsPaise, amountsPaise] = Object.values(
+    jsonArrays,
+  ).map((json) => JSON.parse(json));
+  return dates.map((date, index) => ({
     date,
-    category: CATEGORY_LABELS[category],
-    vendorName: contactNames.get(contactId) ?? null,
-    note,
-    mode: MODE_LABELS[mode],
-    pricePaise: amountPaise - gstPaise,
-    gstRate,
-    gstPaise,
-    amountPaise,
-    isSplit,
-  };
+    category: CATEGORY_LABELS[categories[index]],
+    vendorName: contactNames.get(contactIds[index]) ?? null,
+    note: notes[index],
+    mode: MODE_LABELS[modes[index]],
+    pricePaise: amountsPaise[index] - gstAmountsPaise[index],
+    gstRate: gstRates[index],
+    gstPaise: gstAmountsPaise[index],
+    amountPaise: amountsPaise[index],
+  }));
 }
 
 export async function buildExpenseReport(deps, scope) {
-  // A join on contacts would take a quarter of the query's time.
-  const contactNames = new Map(
-    await deps.database.getJson(sql`SELECT json_group_array(json_array(id, name)) FROM contacts`),
-  );
-  const tuples = await deps.database.getJson(sql`
-    SELECT json_group_array(json_array(date, category, contactId, note, mode, gstRate, gstPaise, amountPaise, isSplit))
-    FROM (
-      SELECT date, category, contactId, note, mode, gstRate, gstPaise, amountPaise, id <> groupId AS isSplit
-      FROM expenses WHERE ${buildExpenseCondition(scope)} ORDER BY date, groupId, category)`);
-  const rows = tuples.map((tuple) => toRow(tuple, contactNames));
+  const rows = await listRows(deps, scope);
+  const { hasSplitBill } = await deps.database.getFirst(sql`
+    SELECT EXISTS (
+      SELECT 1 FROM expenses INDEXED BY expenses_laterParts WHERE id <> groupId AND ${buildExpenseCondition(scope)}
+    ) AS hasSplitBill`);
   return {
     columns: COLUMNS,
     rows,
@@ -64,7 +71,7 @@ export async function buildExpenseReport(deps, scope) {
       { label: 'GST', value: formatRupees(sumBy(rows, 'gstPaise')) },
     ],
     notes: [
-      rows.some((row) => row.isSplit) && 'A bill that is split has one row for each category.',
+      hasSplitBill && 'A bill that is split has one row for each category.',
       rows.some((row) => row.amountPaise < 0) && 'A negative amount is a refund.',
     ],
     emptyText: 'No expenses',

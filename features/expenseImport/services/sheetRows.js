@@ -77,7 +77,7 @@ export function* readEntries(entries, { delimiter, sourceKeyPrefix }, options) {
   const amountOptions = { format: detectAmountFormat(amountCells, delimiter), isSignReversed: options.isSignReversed };
   const { dateOrder, isDate, readDate } = createDateReader(entries, options);
   const { readText, listMatches } = createTextReader(options);
-  const totalDetector = createTotalDetector();
+  const totalDetector = createTotalDetector(entries);
   const lastDatedRowNumber = entries.findLast((entry) => isDate(entry.date))?.rowNumber ?? 0;
   const result = { rows: [], rowDetails: [], skippedRows: [], errors: [], dateOrder, statedTotal: null };
   let dateText = '';

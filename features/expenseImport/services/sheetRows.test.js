@@ -73,6 +73,14 @@ it('reports an undated row that could be a total or an expense', () => {
   ]);
 });
 
+it('reports an undated sum of two rows only in a sheet that repeats its dates', () => {
+  const lines = [...FIRST_LINES, ',Foundation,,17200', '20/6/26,Bricks,,700'];
+  expect(parseSheet([...lines, ',Tea,,50']).errors).toEqual([]);
+  expect(parseSheet([...lines, '20/6/26,Tea,,50']).errors).toMatchObject([
+    { rowNumber: 4, message: expect.stringContaining('total or an expense') },
+  ]);
+});
+
 it('carries a date past a subtotal, but not into a summary below the closing total', () => {
   const sheet = parseSheet([
     ...FIRST_LINES,

@@ -17,8 +17,6 @@ const GROUP_TOTAL_PATTERN = /totals?$|^(?:sub ?total|total (?:for|of))\b/;
 const CARRIED_BALANCE_PATTERN =
   /^(?:(?:opening|closing) (?:bal|balance|cash)|(?:(?:bal|balance|total) )?(?:[bc] [fd]|(?:brought|carried) forward))$/;
 const REMAINDER_PATTERN = /^(?:(?:amount|balance|budget|cash|money) (?:in hand|left|remaining)|budget|remaining)$/;
-// Two amounts often add up to a third by chance.
-const MIN_SUBTOTAL_ROW_COUNT = 3;
 
 function hasOnlyLabelWords(phrase) {
   return phrase.split(' ').every((word) => LABEL_WORD_PATTERN.test(word));
@@ -67,8 +65,11 @@ function classifyUndatedRow(entry, texts, summedRowCount, isSectionSum) {
   throw createAmbiguityError(entry, texts[0]);
 }
 
-/** Returns `{ addAmount, countSummedRows, classifyEntry }`, to be called for the rows of a sheet in order. */
-export function createTotalDetector() {
+/** Returns `{ addAmount, countSummedRows, classifyEntry }`, to be called for each of entries in order. */
+export function createTotalDetector(entries) {
+  // Two amounts often add up to a third by chance. But in a sheet that repeats its dates, a blank one marks a subtotal.
+  const hasRepeatedDate = entries.some(({ date }, index) => date !== '' && date === entries[index - 1]?.date);
+  const minSubtotalRowCount = hasRepeatedDate ? 2 : 3;
   const rowCountsBySum = new Map([[0, 0]]);
   let sumPaise = 0;
   let rowCount = 0;
@@ -97,7 +98,7 @@ export function createTotalDetector() {
       const texts = [entry.category, entry.vendor, entry.mode, ...entry.notes].filter(Boolean);
       const summedRowCount = amountPaise ? countSummedRows(amountPaise) : 0;
       const endsSection = [rowCount, rowCount - sectionStartIndex].includes(summedRowCount);
-      const isSectionSum = endsSection && summedRowCount >= MIN_SUBTOTAL_ROW_COUNT;
+      const isSectionSum = endsSection && summedRowCount >= minSubtotalRowCount;
       if (isSectionSum && !hasOwnDate) sectionStartIndex = rowCount;
       const kind = hasOwnDate
         ? classifyDatedRow(texts, summedRowCount)

@@ -1,3 +1,4 @@
+const { version } = require('../package.json');
 const { expect, test } = require('./support/fixtures');
 
 test('acceptance 1: a fresh install shows the empty state and makes no request', async ({ app, page }) => {
@@ -8,7 +9,7 @@ test('acceptance 1: a fresh install shows the empty state and makes no request',
   await expect(app.getButton('Add an existing home')).toBeVisible();
   await app.selectTab('Settings');
   await app.pressButton('About Plinthbook');
-  await expect(app.content).toContainText('Version 1.0.0');
+  await expect(app.content).toContainText(`Version ${version}`);
   expect(requestedUrls).toEqual([]);
 });
 

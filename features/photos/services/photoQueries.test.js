@@ -1,3 +1,4 @@
+import { readAllPages } from '../../../tests/support/readAllPages';
 import { createTestDeps, writeCacheFile } from '../../../tests/support/testDeps';
 import { RecordNotFoundError } from '../../../utils/errors';
 import { createHouse } from '../../houses/services/houseService';
@@ -40,13 +41,7 @@ it.each([
 ])('pages, counts and steps through filter %j in one order', async (conditions, expectedIndexes) => {
   const filter = { houseId, ...conditions };
   const expectedIds = expectedIndexes.map((index) => photoIds[index]);
-  const actualIds = [];
-  let cursor = null;
-  do {
-    const page = await listPhotos(deps, { ...filter, cursor, limit: 2 });
-    actualIds.push(...page.rows.map((photo) => photo.id));
-    cursor = page.nextCursor;
-  } while (cursor);
+  const actualIds = (await readAllPages(deps, listPhotos, { ...filter, limit: 2 })).map((photo) => photo.id);
 
   expect(actualIds).toEqual(expectedIds);
   expect(await countPhotos(deps, filter)).toBe(expectedIds.length);

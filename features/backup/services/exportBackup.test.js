@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import JSZip from 'jszip';
@@ -9,6 +10,8 @@ import { CancelledError, getUserMessage } from '../../../utils/errors';
 import { deleteHouse } from '../../houses/services/houseService';
 import { exportBackup } from './exportBackup';
 import { restoreBackup } from './restoreBackup';
+
+const MEBIBYTE = 1024 * 1024;
 
 function listCachedArchives(deps) {
   const directory = fileURLToPath(deps.files.cacheDirectoryUri);
@@ -41,6 +44,27 @@ it('writes a zip that jszip reads, with a line for every row and every media fil
     expect(manifest.counts[tableName]).toBe(expectedRows.length);
   }
 });
+
+it.each([MEBIBYTE + 1, 2 * MEBIBYTE, 5 * MEBIBYTE + 1])(
+  'restores a file of %i bytes, moving at most 1 MiB per call',
+  async (byteCount) => {
+    const { deps } = await createDemoInstallation({ isSample: true });
+    const targetDeps = await createTestDeps();
+    const [mediaPath] = Object.keys((await readContent(deps)).files);
+    const expectedBytes = randomBytes(byteCount);
+    await deps.files.writeBytes(getMediaUri(deps, mediaPath), expectedBytes);
+    const chunkLengths = [];
+    function onCall({ methodName, parameters }) {
+      if (methodName === 'read') chunkLengths.push(parameters[1]);
+      if (methodName === 'write') chunkLengths.push(parameters[0].length);
+    }
+
+    const { uri } = await exportBackup(interceptAdapters(deps, { onCall }));
+    await restoreBackup(interceptAdapters(targetDeps, { onCall }), { uri });
+    expect(expectedBytes.equals(await targetDeps.files.readBytes(getMediaUri(targetDeps, mediaPath)))).toBe(true);
+    expect(Math.max(...chunkLengths)).toBe(MEBIBYTE);
+  },
+);
 
 it('leaves out drafts and their attachments', async () => {
   const { deps, content } = await createDemoInstallation({ isSample: true });

@@ -13,10 +13,12 @@ import { MAX_BACKUP_ENTRY_COUNT } from '../../../constants/limits';
 import { AppError } from '../../../utils/errors';
 import { InvalidBackupError } from './backupErrors';
 
-// The largest size that the files adapter allows. zip.js copies each chunk of an entry that is larger than one chunk.
-const CHUNK_BYTES = 1024 * 1024;
+// The largest read or write that the files adapter allows.
+const FILE_CHUNK_BYTES = 1024 * 1024;
+// Enough for a whole photo. zip.js passes a larger entry through a chain of streams, which copies it three times.
+const ZIP_CHUNK_BYTES = 2 * FILE_CHUNK_BYTES;
 
-configure({ chunkSize: CHUNK_BYTES, useWebWorkers: false, useCompressionStream: false });
+configure({ chunkSize: ZIP_CHUNK_BYTES, useWebWorkers: false, useCompressionStream: false });
 
 // The overlap check would retain every entry that was read. The free space check already bounds the extracted size.
 const READER_OPTIONS = { checkCrc32: true, checkLocalFilename: true, checkOverlappingEntry: false };
@@ -35,9 +37,19 @@ class ChunkReader extends Reader {
     this.readChunk = readChunk;
   }
 
+  createReadable(options) {
+    return super.createReadable({ ...options, chunkSize: FILE_CHUNK_BYTES });
+  }
+
   async readUint8Array(offset, length) {
     const availableLength = Math.min(length, this.size - offset);
     return availableLength > 0 ? this.readChunk(offset, availableLength) : new Uint8Array();
+  }
+}
+
+async function writeChunks(output, bytes) {
+  for (let offset = 0; offset < bytes.length; offset += FILE_CHUNK_BYTES) {
+    await output.write(bytes.subarray(offset, offset + FILE_CHUNK_BYTES));
   }
 }
 
@@ -52,7 +64,7 @@ async function runWithHandle(handle, callback) {
 /** Creates an uncompressed zip at uri and resolves to the result of addEntries({ addChunks, addFile }). */
 export async function writeZipFile(deps, uri, addEntries) {
   return runWithHandle(await deps.files.openWriter(uri), async (output) => {
-    const writer = new ZipWriter(new WritableStream({ write: (bytes) => output.write(bytes) }), {
+    const writer = new ZipWriter(new WritableStream({ write: (bytes) => writeChunks(output, bytes) }), {
       level: 0,
       lastModDate: deps.clock.getCurrentTime(),
       extendedTimestamp: false,
@@ -159,7 +171,7 @@ export async function readZipEntry(entry, consumeChunk) {
 export async function extractZipEntry(deps, entry, targetUri, onChunk) {
   await runWithHandle(await deps.files.openWriter(targetUri), (output) =>
     readZipEntry(entry, async (bytes) => {
-      await output.write(bytes);
+      await writeChunks(output, bytes);
       await onChunk(bytes.length);
     }),
   );

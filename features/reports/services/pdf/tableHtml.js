@@ -31,6 +31,16 @@ function renderCell({ key, type }, row) {
   return html`<td class="${type}">${VALUE_FORMATTERS[type]?.(value) ?? value}</td>`;
 }
 
+/** Returns renderCell for column, with a cache by value, because most columns repeat a few values. */
+function createCellRenderer(column) {
+  const cellsByValue = new Map();
+  return (row) => {
+    const value = row[column.key];
+    if (!cellsByValue.has(value)) cellsByValue.set(value, renderCell(column, row));
+    return cellsByValue.get(value);
+  };
+}
+
 function renderPhoto(photo, dataUri) {
   return html`<figure>
     <img src="${dataUri}" alt="" />
@@ -39,7 +49,7 @@ function renderPhoto(photo, dataUri) {
 }
 
 /** Each row has its own tbody, which keeps it on one page with its long text and photos. */
-function renderRow(columns, row, thumbnails) {
+function renderRow(row, { columns, cellRenderers, thumbnails }) {
   const details = [
     ...columns
       .filter(({ key, type }) => type === 'text' && isLongText(row[key]))
@@ -56,7 +66,7 @@ function renderRow(columns, row, thumbnails) {
     </tr>`;
   return html`<tbody>
     <tr>
-      ${columns.map((column) => renderCell(column, row))}
+      ${cellRenderers.map((renderRowCell) => renderRowCell(row))}
     </tr>
     ${detailRow}
   </tbody>`;
@@ -75,6 +85,7 @@ function renderTotals(columns, label, totals) {
 }
 
 export function renderTable({ columns, totals }, { rows, openingTotals, closingTotals }, thumbnails) {
+  const rowOptions = { columns, cellRenderers: columns.map(createCellRenderer), thumbnails };
   return html`<table>
     <thead>
       <tr>
@@ -82,7 +93,7 @@ export function renderTable({ columns, totals }, { rows, openingTotals, closingT
       </tr>
     </thead>
     ${openingTotals && renderTotals(columns, 'Brought forward', openingTotals)}
-    ${rows.map((row) => renderRow(columns, row, thumbnails))}
+    ${rows.map((row) => renderRow(row, rowOptions))}
     ${closingTotals ? renderTotals(columns, 'Carried forward', closingTotals) : renderTotals(columns, 'Total', totals)}
   </table>`;
 }

@@ -16,6 +16,11 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
+/** Returns the first of items for each distinct getKey(item), in their original order. */
+export function deduplicateBy(items, getKey) {
+  return [...groupBy(items, getKey).values()].map(([firstItem]) => firstItem);
+}
+
 /** Returns the entry of options, a list of `{ key, label, icon }`, that has the given key. */
 export function findOption(options, key) {
   return options.find((option) => option.key === key);

@@ -12,11 +12,10 @@ export default function RecentVendorChips({ vendors, onChange }) {
   const selectedContactId = useWatch({ name: 'contactId' });
 
   // A value that the owner has already chosen on this form is kept.
-  function applyVendor({ contactId, category, mode, gstRate }) {
+  function applyVendor({ contactId, name, ...lastValues }) {
     form.setValue('contactId', contactId);
-    for (const [fieldName, value] of Object.entries({ category, mode, gstRate })) {
-      const isDefault = form.getValues(fieldName) === form.formState.defaultValues[fieldName];
-      if (isDefault && value !== undefined) form.setValue(fieldName, value);
+    for (const [fieldName, value] of Object.entries(lastValues)) {
+      if (form.getValues(fieldName) === form.formState.defaultValues[fieldName]) form.setValue(fieldName, value);
     }
     form.clearErrors(['category', 'contactId']);
     onChange?.(contactId);

@@ -1,6 +1,6 @@
 // Lookups that make the expense form quicker and safer.
 import sql from 'sql-template-tag';
-import { groupBy } from '../../../utils/collections';
+import { deduplicateBy } from '../../../utils/collections';
 import { COMMON_CATEGORY_KEYS } from '../constants';
 import { getBillTotalPaise } from './gst';
 
@@ -12,13 +12,13 @@ export async function getRecentChoices(deps, houseId) {
     SELECT category, mode, gstRate, contacts.id AS contactId, contacts.name
     FROM expenses LEFT JOIN contacts ON contacts.id = expenses.contactId AND NOT contacts.isArchived
     WHERE expenses.houseId = ${houseId} ORDER BY date DESC, groupId DESC LIMIT ${RECENT_EXPENSE_COUNT}`);
-  const rowsByVendor = groupBy(
+  const vendors = deduplicateBy(
     rows.filter((row) => row.contactId),
     (row) => row.contactId,
   );
   return {
     categoryKeys: [...new Set([...rows.map((row) => row.category), ...COMMON_CATEGORY_KEYS])],
-    vendors: [...rowsByVendor.values()].map(([latestRow]) => latestRow),
+    vendors,
   };
 }
 

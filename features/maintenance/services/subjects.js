@@ -1,7 +1,7 @@
 // The subject of a maintenance entry or an AMC: its category and, optionally, an appliance.
 import sql from 'sql-template-tag';
 import { getRecord, updateRecord } from '../../../services/database/records';
-import { findOption, groupBy } from '../../../utils/collections';
+import { deduplicateBy, findOption } from '../../../utils/collections';
 import { buildSearchText, normalizeSearchText } from '../../../utils/text';
 import { getReferencedRecord } from '../../houses/services/houseRecords';
 import { MAINTENANCE_CATEGORIES } from '../constants';
@@ -66,7 +66,7 @@ export async function listRecentServiceVendors(deps, houseId) {
     SELECT contactId, name, category FROM maintenanceEntries AS entries CROSS JOIN contacts ON contacts.id = contactId
     WHERE entries.houseId = ${houseId} AND NOT isArchived
     ORDER BY date DESC, entries.id DESC LIMIT ${RECENT_ENTRY_COUNT}`);
-  return [...groupBy(entries, (entry) => entry.contactId).values()].map(([latestEntry]) => latestEntry);
+  return deduplicateBy(entries, (entry) => entry.contactId);
 }
 
 export function buildSubjectSearchText({ category, provider, note }) {

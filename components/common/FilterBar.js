@@ -6,7 +6,8 @@ import SelectButton from './SelectButton';
 
 /**
  * @param props.filters A list of `{ name, label, allLabel, options }`, whose value is an option key or null for all,
- *   or of `{ name, label, text, pickValue }` for a filter with its own sheet.
+ *   or of `{ name, label, text, pickValue }` for a filter with its own sheet. A filter with `isLoading` is disabled,
+ *   because an open sheet keeps the options that it started with.
  * @param props.onChange Receives an object with the changed member of values.
  */
 export default function FilterBar({ filters, values, onChange }) {
@@ -30,6 +31,7 @@ export default function FilterBar({ filters, values, onChange }) {
             aria-label={`${filter.label}: ${text ?? 'All'}`}
             text={text ?? filter.label}
             isActive={Boolean(text)}
+            isDisabled={filter.isLoading}
             isCompact
             onPress={() => changeFilter(filter)}
           />

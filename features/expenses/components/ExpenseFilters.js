@@ -12,7 +12,7 @@ import { listExpenseVendors } from '../services/expenseQueries';
 /** @param props.filter `{ query, category, dateRange, contactId }`; onChange receives the changed members. */
 export default function ExpenseFilters({ houseId, filter, onChange }) {
   const today = useToday();
-  const vendors = useLiveQuery(listExpenseVendors, houseId).data ?? [];
+  const { data: vendors = [], isLoading } = useLiveQuery(listExpenseVendors, houseId);
   return (
     <>
       {filter.query !== null && (
@@ -34,7 +34,13 @@ export default function ExpenseFilters({ houseId, filter, onChange }) {
             text: filter.dateRange.key === 'All' ? null : formatDateRange(filter.dateRange),
             pickValue: (range) => pickDateRange({ range, today }),
           },
-          { name: 'contactId', label: 'Vendor', allLabel: 'All vendors', options: vendors.map(toContactOption) },
+          {
+            name: 'contactId',
+            label: 'Vendor',
+            allLabel: 'All vendors',
+            options: vendors.map(toContactOption),
+            isLoading,
+          },
         ]}
       />
     </>

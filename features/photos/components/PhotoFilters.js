@@ -16,7 +16,7 @@ const STAGE_OPTIONS = [{ key: null, label: 'All' }, ...PHOTO_STAGES];
 
 /** @param props.onChange Receives the changed members of filter. */
 export default function PhotoFilters({ filter, onChange }) {
-  const rooms = useLiveQuery(listPhotoRooms, filter.houseId).data ?? [];
+  const { data: rooms = [], isLoading } = useLiveQuery(listPhotoRooms, filter.houseId);
   // The chosen room stays an option after its last photo is moved or deleted, because the filter still applies.
   const roomOptions = [...new Set([...rooms, filter.room])].filter(Boolean).map(toRoomOption);
   return (
@@ -34,7 +34,7 @@ export default function PhotoFilters({ filter, onChange }) {
         <FilterBar
           values={filter}
           onChange={onChange}
-          filters={[{ name: 'room', label: 'Room', allLabel: 'All rooms', options: roomOptions }]}
+          filters={[{ name: 'room', label: 'Room', allLabel: 'All rooms', options: roomOptions, isLoading }]}
         />
         <Chip
           role="checkbox"

@@ -52,7 +52,7 @@ export default function BillList({ houseId, toolbar, ...listProps }) {
   const isFiltered = Object.values(filter).some(Boolean);
   const billQuery = usePagedQuery(listUtilityBills, { houseId, ...filter });
   const chartQuery = useLiveQuery(getBillChart, { houseId, ...filter });
-  const connections = useLiveQuery(listUtilityConnections, houseId).data ?? [];
+  const { data: connections = [], isLoading } = useLiveQuery(listUtilityConnections, houseId);
   const expectedBillQuery = useLiveQuery(listExpectedBills, { houseId, ...filter, endDate });
   const expectedBills = expectedBillQuery.data ?? [];
   const hasChart = chartQuery.data?.periods.length > 1;
@@ -83,6 +83,7 @@ export default function BillList({ houseId, toolbar, ...listProps }) {
                 label: 'Connection',
                 allLabel: 'All connections',
                 options: connections.map(toConnectionOption),
+                isLoading,
               },
             ]}
           />
